@@ -15,6 +15,7 @@ const GREAT_FIXED_RULE_KEYS = new Set([
   "01-30", // Three Hierarchs
   "02-02", // Presentation of the Lord
   "02-10", // Charalampos
+  "02-14", // Valentine
   "03-25", // Annunciation
   "05-05", // Irene
   "05-21", // Constantine and Helen
@@ -23,7 +24,9 @@ const GREAT_FIXED_RULE_KEYS = new Set([
   "12-12", // Spyridon
   "12-15", // Eleftherios
   "12-17", // Dionysios
+  "12-22", // Anastasia
   "12-26", // Synaxis of the Theotokos
+  "12-27", // Stephen
 ]);
 
 function getRuleKey({ rule, month, day, offset, specialKey }) {
