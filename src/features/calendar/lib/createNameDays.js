@@ -23,25 +23,20 @@ function createNameDay(feast, nameGroup, isPrimary) {
   };
 }
 
-/** Expands `feasts` into one NameDay per name group and feast, and one per feast without names. */
-export function createNameDays(feasts) {
-  const nameGroups = feasts.flatMap((feast) => feast.nameGroups ?? []);
-  const nameGroupById = new Map(nameGroups.map((nameGroup) => [nameGroup.id, nameGroup]));
-
-  function getNameGroup(id) {
-    if (!nameGroupById.has(id)) {
-      throw new Error(`secondaryNameGroupIds has "${id}", which is not the id of a name group`);
-    }
-    return nameGroupById.get(id);
+function getNameGroup(id, nameGroupById) {
+  if (!nameGroupById.has(id)) {
+    throw new Error(`secondaryNameGroupIds has "${id}", which is not the id of a name group`);
   }
+  return nameGroupById.get(id);
+}
 
-  return feasts.flatMap((feast) => {
-    const primaryGroups = feast.nameGroups ?? [];
-    const secondaryGroups = (feast.secondaryNameGroupIds ?? []).map(getNameGroup);
-    const nameDays = [
-      ...primaryGroups.map((nameGroup) => createNameDay(feast, nameGroup, true)),
-      ...secondaryGroups.map((nameGroup) => createNameDay(feast, nameGroup, false)),
-    ];
-    return nameDays.length > 0 ? nameDays : [createNameDay(feast, EMPTY_NAME_GROUP, false)];
-  });
+/** Returns one NameDay for each name group of `feast`, or a single one when it has no names. */
+export function createNameDays(feast, nameGroupById) {
+  const { nameGroups = [], secondaryNameGroupIds = [] } = feast;
+  const secondaryGroups = secondaryNameGroupIds.map((id) => getNameGroup(id, nameGroupById));
+  const nameDays = [
+    ...nameGroups.map((nameGroup) => createNameDay(feast, nameGroup, true)),
+    ...secondaryGroups.map((nameGroup) => createNameDay(feast, nameGroup, false)),
+  ];
+  return nameDays.length > 0 ? nameDays : [createNameDay(feast, EMPTY_NAME_GROUP, false)];
 }

@@ -11,15 +11,35 @@ import { assertSupportedDate, MAX_YEAR } from "./supportedRange";
 
 export const DATA_VERSION = version.dataVersion;
 
-const allSaintsFeast = FEASTS.find((feast) => feast.id === "all-saints");
-const nameDays = createNameDays(FEASTS);
-const nameDayById = new Map(nameDays.map((nameDay) => [nameDay.id, nameDay]));
-const nameDaysByFeastId = groupBy(nameDays, (nameDay) => nameDay.feastId);
-const nameDaysByGroupId = groupBy(nameDays.filter(hasNames), (nameDay) => nameDay.nameGroupId);
+const feastById = indexById(FEASTS);
+const nameGroupById = indexById(FEASTS.flatMap((feast) => feast.nameGroups ?? []));
+
+// NameDays are created on first use, because the first screen needs only those of a few feasts.
+const nameDaysByFeast = new Map();
+let nameDaysByGroupId;
 
 const listOccurrencesOnDate = createDateLookup((year) =>
   FEASTS.map((feast) => ({ feast, date: getRuleDate(feast, year) })),
 );
+
+function indexById(records) {
+  const recordById = new Map();
+  records.forEach((record) => recordById.set(record.id, record));
+  return recordById;
+}
+
+function listNameDaysOfFeast(feast) {
+  if (!nameDaysByFeast.has(feast)) {
+    nameDaysByFeast.set(feast, createNameDays(feast, nameGroupById));
+  }
+  return nameDaysByFeast.get(feast);
+}
+
+function listSortedFeasts(date) {
+  return listOccurrencesOnDate(date)
+    .map((occurrence) => occurrence.feast)
+    .sort(compareFeasts);
+}
 
 function hasNames(nameDay) {
   return nameDay.names.length > 0;
@@ -34,32 +54,29 @@ function compareNameDays(first, second) {
 }
 
 export function listNameDays() {
-  return [...nameDays];
+  return FEASTS.flatMap(listNameDaysOfFeast);
 }
 
 /** Returns undefined when no NameDay has this `id`. */
 export function findNameDay(id) {
-  return nameDayById.get(id);
+  const feast = feastById.get(id?.split(".").pop());
+  return feast && listNameDaysOfFeast(feast).find((nameDay) => nameDay.id === id);
 }
 
 /** Returns every feast of one name group, the primary one first. */
 export function listNameDaysOfGroup(nameGroupId) {
+  nameDaysByGroupId ??= groupBy(listNameDays().filter(hasNames), (nameDay) => nameDay.nameGroupId);
   return [...(nameDaysByGroupId.get(nameGroupId) ?? [])].sort(compareNameDays);
 }
 
 /** Returns `{ id, saint, saintEn }` for each feast on `date`, most important first. */
 export function listFeastsOnDate(date) {
-  return listOccurrencesOnDate(date)
-    .map((occurrence) => occurrence.feast)
-    .sort(compareFeasts)
-    .map(({ id, saint, saintEn }) => ({ id, saint, saintEn }));
+  return listSortedFeasts(date).map(({ id, saint, saintEn }) => ({ id, saint, saintEn }));
 }
 
 /** Orders primary feasts first, then by popularity, with feasts that have no names last. */
 export function listNameDaysOnDate(date) {
-  return listFeastsOnDate(date)
-    .flatMap((feast) => nameDaysByFeastId.get(feast.id))
-    .sort(compareNameDays);
+  return listSortedFeasts(date).flatMap(listNameDaysOfFeast).sort(compareNameDays);
 }
 
 export function getNameDayDate(nameDay, year) {
@@ -79,5 +96,5 @@ export function getNextNameDayDate(nameDay, currentDate) {
 
 /** Returns the date of All Saints, the feast of every name that has no saint. */
 export function getAllSaintsDate(year) {
-  return getRuleDate(allSaintsFeast, year);
+  return getRuleDate(feastById.get("all-saints"), year);
 }
