@@ -1,5 +1,5 @@
 import { getYear } from "../../../shared/lib/dates";
-import { groupBy } from "./groupBy";
+import { groupBy } from "../../../shared/lib/groupBy";
 import { assertSupportedDate } from "./supportedRange";
 
 /**

@@ -1,12 +1,12 @@
 /** A NameDay is one name group (the variants of one name, of one gender) on one feast. */
 import { getYear } from "../../../shared/lib/dates";
+import { groupBy } from "../../../shared/lib/groupBy";
 import version from "../data/version.json";
 import { createNameDays } from "./createNameDays";
 import { createDateLookup } from "./dateLookup";
 import { getRuleDate } from "./dateRules";
 import { compareFeasts } from "./feastPrecedence";
 import { FEASTS } from "./feasts";
-import { groupBy } from "./groupBy";
 import { assertSupportedDate, MAX_YEAR } from "./supportedRange";
 
 export const DATA_VERSION = version.dataVersion;
