@@ -1,37 +1,75 @@
 /**
- * Look-ups over every name, shared by search and contact matching. A name entry is
- * `{ name, spelling, phoneticKey, nameDay }`: one Greek variant and its group's primary NameDay.
- * Every list of entries has the most popular group first.
+ * Look-ups over every name, shared by search and contact matching and built on first use.
+ * A name entry is `{ name, spelling, phoneticKey, variantIndex, nameDay }`: one Greek variant, its
+ * position in its group, and the group's primary NameDay. The most popular group is always first.
  */
+import { groupBy } from "../../../shared/lib/groupBy";
 import { normalizeText } from "../../../shared/lib/text/normalizeText";
-import { listPhoneticKeys } from "../../../shared/lib/text/phoneticKeys";
+import { getPhoneticKey } from "../../../shared/lib/text/phoneticKeys";
 import englishNames from "../data/englishNames.json";
-import { groupBy } from "./groupBy";
 import { listNameDays } from "./nameDays";
+
+const MIN_COMMON_POPULARITY = 20;
+// The everyday form, the formal form and the usual short form.
+const MAIN_VARIANT_COUNT = 3;
 
 let nameIndex = null;
 
-function createNameEntry(name, nameDay) {
-  const spelling = normalizeText(name);
-  return { name, spelling, phoneticKey: listPhoneticKeys(spelling)[0], nameDay };
+export function isRareName(entry) {
+  return entry.nameDay.popularity < MIN_COMMON_POPULARITY;
+}
+
+/** Tells whether `entry` is one of the main variants of a name that is not rare. */
+export function isMainName(entry) {
+  return entry.variantIndex < MAIN_VARIANT_COUNT && !isRareName(entry);
+}
+
+function createNameEntries(nameDay) {
+  return nameDay.names.map((name, variantIndex) => {
+    const spelling = normalizeText(name);
+    return { name, spelling, phoneticKey: getPhoneticKey(spelling), variantIndex, nameDay };
+  });
+}
+
+function indexEnglishNames(entriesBySpelling) {
+  const entriesByEnglishName = new Map();
+  for (const [greekName, equivalents] of Object.entries(englishNames)) {
+    const entries = entriesBySpelling.get(normalizeText(greekName));
+    for (const spelling of equivalents.map(normalizeText)) {
+      const otherEntries = entriesByEnglishName.get(spelling);
+      entriesByEnglishName.set(
+        spelling,
+        otherEntries?.concat(entries).sort(compareByPopularity) ?? entries,
+      );
+    }
+  }
+  return entriesByEnglishName;
+}
+
+function indexLatinNames(entries) {
+  const entriesByLatinName = new Map();
+  for (const entry of entries.filter(({ variantIndex }) => variantIndex === 0).reverse()) {
+    entry.nameDay.latinNames.forEach((name) => entriesByLatinName.set(name.toLowerCase(), [entry]));
+  }
+  return entriesByLatinName;
+}
+
+export function compareByPopularity(firstEntry, secondEntry) {
+  return secondEntry.nameDay.popularity - firstEntry.nameDay.popularity;
 }
 
 function buildNameIndex() {
   const entries = listNameDays()
     .filter((nameDay) => nameDay.isPrimary)
     .sort((first, second) => second.popularity - first.popularity)
-    .flatMap((nameDay) => nameDay.names.map((name) => createNameEntry(name, nameDay)));
+    .flatMap(createNameEntries);
   const entriesBySpelling = groupBy(entries, (entry) => entry.spelling);
-  const englishEntries = Object.entries(englishNames).flatMap(([greekName, equivalents]) => {
-    const entry = entriesBySpelling.get(normalizeText(greekName))?.[0];
-    return entry ? equivalents.map((name) => ({ ...entry, spelling: name.toLowerCase() })) : [];
-  });
   return {
     entries,
-    englishEntries,
     entriesBySpelling,
     entriesByPhoneticKey: groupBy(entries, (entry) => entry.phoneticKey),
-    entriesByEnglishName: groupBy(englishEntries, (entry) => entry.spelling),
+    entriesByEnglishName: indexEnglishNames(entriesBySpelling),
+    entriesByLatinName: indexLatinNames(entries),
   };
 }
 

@@ -2,7 +2,7 @@ import { isWithinEditDistance } from "../../../shared/lib/text/editDistance";
 import { listPhoneticKeys } from "../../../shared/lib/text/phoneticKeys";
 import { listQueryTerms, splitIntoNormalizedWords } from "../../../shared/lib/text/searchTerms";
 import { createTextFilter } from "../../../shared/lib/text/textFilter";
-import { groupBy } from "./groupBy";
+import { groupBy } from "../../../shared/lib/groupBy";
 import { listNameDays } from "./nameDays";
 import { getNameIndex } from "./nameIndex";
 

@@ -1,30 +1,44 @@
-import { normalizeText } from "../../../shared/lib/text/normalizeText";
-import { listPhoneticKeys } from "../../../shared/lib/text/phoneticKeys";
-import { getNameIndex } from "../../calendar/lib/nameIndex";
-import words from "../data/words.json";
+import { chooseNameDay } from "./matching/chooseNameDay";
+import { isNameInContext } from "./matching/context";
+import { findName } from "./matching/findName";
+import { parseWord } from "./matching/parseWord";
+import { splitIntoWords } from "./matching/splitIntoWords";
+import { isAlsoSurname } from "./matching/surnames";
+import { WORD_ROLES } from "./matching/wordRoles";
 
-const WORD_PATTERN = /[0-9A-Za-zÀ-ț\u0300-\u036fΆ-ώἀ-ῼ]+/g;
-const getKey = (word) => listPhoneticKeys(normalizeText(word))[0];
-const NON_NAME_KEYS = new Set(Object.values(words).flat().map(getKey));
-const STOP_KEYS = new Set(words.stop.map(getKey));
+function matchWord(word, typedWords, wordIndex, englishNamesEnabled) {
+  const match = word.role === null ? findName(word, englishNamesEnabled) : null;
+  return match !== null && isNameInContext(match, typedWords, wordIndex) ? match : null;
+}
 
-export function matchContact({ givenName, familyName }, { englishNamesEnabled = true } = {}) {
-  const index = getNameIndex();
-  for (const typedName of `${givenName ?? ""} ${familyName ?? ""}`.match(WORD_PATTERN) ?? []) {
-    const spelling = normalizeText(typedName);
-    const keys = listPhoneticKeys(spelling);
-    if (STOP_KEYS.has(keys[0])) {
+/** The first name in `typedWords` wins, unless it may be the surname of the word after it. */
+function findFirstName(typedWords, englishNamesEnabled) {
+  let possibleSurname = null;
+  for (let wordIndex = 0; wordIndex < typedWords.length; wordIndex++) {
+    const word = parseWord(typedWords[wordIndex]);
+    const match = matchWord(word, typedWords, wordIndex, englishNamesEnabled);
+    if (match !== null && !match.isTentative && !isAlsoSurname(match.entries[0])) {
+      return match;
+    }
+    if (possibleSurname !== null || word.role === WORD_ROLES.stop) {
       break;
     }
-    const entries =
-      index.entriesBySpelling.get(spelling) ??
-      (englishNamesEnabled ? index.entriesByEnglishName.get(spelling) : undefined) ??
-      keys.map((key) => index.entriesByPhoneticKey.get(key)).find(Boolean);
-    if (entries && !NON_NAME_KEYS.has(keys[0])) {
-      const candidateIds = [...new Set(entries.map((entry) => entry.nameDay.id))];
-      const nameDayId = candidateIds.length === 1 ? candidateIds[0] : null;
-      return { nameDayId, matchedName: entries[0].name, typedName, candidateIds };
-    }
+    possibleSurname = match;
   }
-  return { nameDayId: null, matchedName: null, typedName: null, candidateIds: [] };
+  return possibleSurname;
+}
+
+/**
+ * Finds the name day of a contact. `matchedName` is the Greek variant in the nominative, and
+ * `typedName` is the word that stood for it. `candidateIds` are primary NameDays, best first;
+ * `nameDayId` is null when there is none or none dominates.
+ */
+export function matchContact({ givenName, familyName }, { englishNamesEnabled = true } = {}) {
+  const typedWords = splitIntoWords(`${givenName ?? ""} ${familyName ?? ""}`);
+  const match = findFirstName(typedWords, englishNamesEnabled);
+  if (match === null) {
+    return { nameDayId: null, matchedName: null, typedName: null, candidateIds: [] };
+  }
+  const { nameDayId, matchedName, candidateIds } = chooseNameDay(match.entries);
+  return { nameDayId, matchedName, typedName: match.word.typed, candidateIds };
 }

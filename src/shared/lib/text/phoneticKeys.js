@@ -77,3 +77,8 @@ export function listPhoneticKeys(normalizedWord) {
   }
   return keys.map((key) => key + sharedSounds);
 }
+
+/** Returns the likeliest key of `normalizedWord`. */
+export function getPhoneticKey(normalizedWord) {
+  return listPhoneticKeys(normalizedWord)[0];
+}

@@ -1,6 +1,7 @@
 import latinSpellings from "./latinSpellings.json";
 import { normalizeText } from "./normalizeText";
 
+const GREEK_LETTER_PATTERN = /[Ά-ώἀ-ῼ]/;
 const GREEK_WORD_PATTERN = /[Ά-ώἀ-ῼ][\u0300-\u036fΆ-ώἀ-ῼ]*/g;
 // A diaeresis on «υ», or an accent on the vowel before it, splits a digraph.
 const GRAPHEME_PATTERN = /[αε][υύ]φ|ε[υύ]β|[αεο][υύ](?!\u0308)|γ[γκχ]|μπ|ντ|./gi;
@@ -32,4 +33,8 @@ function transliterateWord(word) {
 /** Spells the Greek words of `text` in Latin letters, as their bearers do: «Ντίνα» is "Dina". */
 export function transliterateToLatin(text) {
   return text.replace(GREEK_WORD_PATTERN, transliterateWord);
+}
+
+export function hasGreekLetters(text) {
+  return GREEK_LETTER_PATTERN.test(text);
 }

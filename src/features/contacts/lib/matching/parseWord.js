@@ -1,0 +1,18 @@
+import { normalizeText } from "../../../../shared/lib/text/normalizeText";
+import { listPhoneticKeys } from "../../../../shared/lib/text/phoneticKeys";
+import { listLookAlikeReadings, mayHaveLookAlikes } from "./lookAlikes";
+import { findWordRole } from "./wordRoles";
+
+function createWord(typed, spelling, phoneticKeys) {
+  return { typed, spelling, phoneticKeys, role: findWordRole(typed, spelling, phoneticKeys) };
+}
+
+/** Returns `{ typed, spelling, phoneticKeys, role }`. Only a word with no role can be a name. */
+export function parseWord(typedWord) {
+  if (mayHaveLookAlikes(typedWord)) {
+    const spellings = listLookAlikeReadings(typedWord).map(normalizeText);
+    return createWord(typedWord, spellings[0], [...new Set(spellings.flatMap(listPhoneticKeys))]);
+  }
+  const spelling = normalizeText(typedWord);
+  return createWord(typedWord, spelling, listPhoneticKeys(spelling));
+}
