@@ -1,0 +1,21 @@
+import { View } from "react-native";
+
+import { useOverlayStore } from "../stores/overlayStore";
+
+/**
+ * Hides its content from screen readers and touches unless it is the topmost layer.
+ * @prop {string} [overlayId] From `useOverlay`. The screens' own layer has none.
+ */
+export default function Layer({ overlayId, className = "", children }) {
+  const isTopmost = useOverlayStore(({ overlayIds }) => overlayIds.at(-1) === overlayId);
+  return (
+    <View
+      aria-hidden={!isTopmost}
+      // A flattened view would re-parent its native children each time `isTopmost` changes.
+      collapsable={false}
+      className={`${isTopmost ? "pointer-events-auto" : "pointer-events-none"} ${className}`}
+    >
+      {children}
+    </View>
+  );
+}

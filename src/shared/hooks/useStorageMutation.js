@@ -1,0 +1,19 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+
+import { useI18n } from "../providers/I18nProvider";
+import { useServices } from "../providers/ServicesProvider";
+
+/**
+ * Returns a mutation that awaits `write(storage, variables)` and makes its result the data of
+ * `queryKey`. A failed write shows an error toast.
+ */
+export function useStorageMutation(queryKey, write) {
+  const { storage } = useServices();
+  const { strings } = useI18n();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (variables) => write(storage, variables),
+    onSuccess: (value) => queryClient.setQueryData(queryKey, value),
+    meta: { errorMessage: strings.common.saveFailed },
+  });
+}

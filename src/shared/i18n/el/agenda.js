@@ -1,0 +1,6 @@
+export default {
+  upcomingOverline: "Επόμενες 30 ημέρες",
+  today: "Σήμερα",
+  moreCelebrants: (count) => `+${count} ακόμη`,
+  holiday: (title) => `Αργία · ${title}`,
+};

@@ -1,0 +1,6 @@
+export const DEFAULT_SETTINGS = {
+  theme: "system",
+  language: "system",
+  englishNamesEnabled: true,
+  contactsCardDismissed: false,
+};
