@@ -1,0 +1,6 @@
+export const contactKeys = {
+  all: ["contacts"],
+  permission: ["contacts", "permission"],
+  deviceContacts: ["contacts", "deviceContacts"],
+  automaticMatches: ["contacts", "automaticMatches"],
+};

@@ -1,0 +1,16 @@
+import { ScrollView } from "react-native";
+
+import TabScreen from "../../../shared/components/TabScreen";
+import { useI18n } from "../../../shared/providers/I18nProvider";
+import AppearancePreferences from "../components/AppearancePreferences";
+
+export default function SettingsScreen() {
+  const { strings } = useI18n();
+  return (
+    <TabScreen overline={strings.common.appName} title={strings.common.tabs.Settings}>
+      <ScrollView contentContainerClassName="gap-4 px-margin pb-6 pt-3">
+        <AppearancePreferences />
+      </ScrollView>
+    </TabScreen>
+  );
+}

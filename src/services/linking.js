@@ -1,0 +1,5 @@
+import * as Linking from "expo-linking";
+
+export const linking = {
+  openSystemSettings: () => Linking.openSettings(),
+};
