@@ -1,0 +1,11 @@
+const { pressButton } = require("../../browser/actions");
+
+module.exports = [
+  { name: "today" },
+  { name: "today-first-run", parameters: { scenario: "first-run" } },
+  { name: "today-denied", parameters: { scenario: "denied", date: "2027-03-25" } },
+  { name: "today-failing", parameters: { scenario: "failing" } },
+  { name: "today-quiet", parameters: { scenario: "empty", date: "2027-01-04" } },
+  { name: "today-busy", parameters: { scenario: "busy", date: "2027-01-07" } },
+  { name: "today-next-days", open: (page, strings) => pressButton(page, strings.today.nextDays) },
+];

@@ -1,0 +1,32 @@
+import { addFailureControl } from "./failureControl";
+import { createFakeClock } from "./fakeClock";
+import { createFakeContacts } from "./fakeContacts";
+import { createFakeLinking } from "./fakeLinking";
+import { createFakeStorage } from "./fakeStorage";
+
+const DEFAULT_OPTIONS = {
+  platform: "android",
+  timeZone: "Europe/Athens",
+  language: "en",
+  failingServices: [],
+  onActivity: () => {},
+};
+
+/**
+ * Returns the same services as `createDeviceServices`, each with extra methods for tests.
+ * Every fake receives all `options` and documents those that it reads. `onActivity(text)`
+ * reports an effect outside the app, such as a call.
+ */
+export function createFakeServices(overrides) {
+  const options = { ...DEFAULT_OPTIONS, ...overrides };
+  const clock = createFakeClock(options);
+  const services = {
+    clock,
+    contacts: addFailureControl(createFakeContacts(options)),
+    linking: addFailureControl(createFakeLinking(options)),
+    locale: { listLanguageCodes: () => [options.language] },
+    storage: addFailureControl(createFakeStorage(options)),
+  };
+  options.failingServices.forEach((name) => services[name].startFailing());
+  return services;
+}

@@ -1,0 +1,59 @@
+import { screen } from "@testing-library/react-native";
+
+import { createContacts } from "../fakes/fakeContacts";
+import { advanceTime, pressButton, returnToApp } from "../helpers/actions";
+import { renderApp } from "../helpers/renderApp";
+
+const GEORGE_SPELLINGS = ["Giorgos P.", "ΓΙΩΡΓΟΣ", "Γιωργος"];
+
+test("shows the date in the device language", async () => {
+  await renderApp({ date: "2027-01-07", language: "el" });
+  expect(screen.getByRole("heading", { name: "7 Ιανουαρίου" })).toBeOnTheScreen();
+});
+
+test("shows the day's saint", async () => {
+  await renderApp({ date: "2027-01-17" });
+  expect(screen.getByText(/St Anthony the Great/)).toBeOnTheScreen();
+});
+
+test("shows a public holiday", async () => {
+  await renderApp({ date: "2027-03-15" });
+  expect(screen.getByText("Holiday · Clean Monday")).toBeOnTheScreen();
+});
+
+test.each(GEORGE_SPELLINGS)("lists %s on the moved feast of St George", async (name) => {
+  await renderApp({ date: "2027-05-03", contacts: createContacts(GEORGE_SPELLINGS) });
+  expect(screen.getByText(name)).toBeOnTheScreen();
+});
+
+test("lists no George on 23 April when the feast has moved", async () => {
+  await renderApp({ date: "2027-04-23", contacts: createContacts(GEORGE_SPELLINGS) });
+  expect(screen.getByText("None of your people celebrate today.")).toBeOnTheScreen();
+});
+
+test("expands the next 7 days in place", async () => {
+  await renderApp({ date: "2027-01-17", contacts: createContacts(["8anasis"]) });
+  expect(screen.queryByText("8anasis")).toBeNull();
+  await pressButton(/Next 7 days/);
+  expect(screen.getByText("8anasis")).toBeOnTheScreen();
+});
+
+test("rolls the date over at midnight", async () => {
+  await renderApp({ date: "2027-01-06", time: "23:59" });
+  await advanceTime(60_000);
+  expect(screen.getByRole("heading", { name: "7 January" })).toBeOnTheScreen();
+});
+
+test("rolls the date over on return to the app", async () => {
+  const { clock } = await renderApp({ date: "2027-01-06" });
+  clock.setNow(new Date("2027-01-08T10:00:00Z"));
+  await returnToApp();
+  expect(screen.getByRole("heading", { name: "8 January" })).toBeOnTheScreen();
+});
+
+test("follows a change of time zone", async () => {
+  const { clock } = await renderApp({ date: "2027-01-06", time: "20:00" });
+  clock.setTimeZone("Australia/Melbourne");
+  await returnToApp();
+  expect(screen.getByRole("heading", { name: "7 January" })).toBeOnTheScreen();
+});
