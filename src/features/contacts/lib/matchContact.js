@@ -1,44 +1,37 @@
-import { chooseNameDay } from "./matching/chooseNameDay";
+import { getWordAnalyzer } from "./matching/analyzeWord";
 import { isNameInContext } from "./matching/context";
-import { findName } from "./matching/findName";
-import { parseWord } from "./matching/parseWord";
 import { splitIntoWords } from "./matching/splitIntoWords";
-import { isAlsoSurname } from "./matching/surnames";
-import { WORD_ROLES } from "./matching/wordRoles";
 
-function matchWord(word, typedWords, wordIndex, englishNamesEnabled) {
-  const match = word.role === null ? findName(word, englishNamesEnabled) : null;
-  return match !== null && isNameInContext(match, typedWords, wordIndex) ? match : null;
-}
-
-/** The first name in `typedWords` wins, unless it may be the surname of the word after it. */
-function findFirstName(typedWords, englishNamesEnabled) {
-  let possibleSurname = null;
-  for (let wordIndex = 0; wordIndex < typedWords.length; wordIndex++) {
-    const word = parseWord(typedWords[wordIndex]);
-    const match = matchWord(word, typedWords, wordIndex, englishNamesEnabled);
-    if (match !== null && !match.isTentative && !isAlsoSurname(match.entries[0])) {
-      return match;
-    }
-    if (possibleSurname !== null || word.role === WORD_ROLES.stop) {
-      break;
-    }
-    possibleSurname = match;
-  }
-  return possibleSurname;
-}
+const NO_MATCH = { nameDayId: null, matchedName: null, typedName: null, candidateIds: [] };
 
 /**
- * Finds the name day of a contact. `matchedName` is the Greek variant in the nominative, and
- * `typedName` is the word that stood for it. `candidateIds` are primary NameDays, best first;
- * `nameDayId` is null when there is none or none dominates.
+ * Finds the name day of a contact. The first word that is a name wins, unless it may be the
+ * surname of the name after it.
+ *
+ * `matchedName` is the Greek variant in the nominative, and `typedName` is the word that stood for
+ * it. `candidateIds` are primary NameDays, best first; `nameDayId` is null when there is none or
+ * none dominates. Contacts with the same name share one result object, so do not change it.
  */
-export function matchContact({ givenName, familyName }, { englishNamesEnabled = true } = {}) {
+export function matchContact({ givenName, familyName }, options) {
+  const analyzeWord = getWordAnalyzer(options?.englishNamesEnabled ?? true);
   const typedWords = splitIntoWords(`${givenName ?? ""} ${familyName ?? ""}`);
-  const match = findFirstName(typedWords, englishNamesEnabled);
-  if (match === null) {
-    return { nameDayId: null, matchedName: null, typedName: null, candidateIds: [] };
+  let result = NO_MATCH;
+
+  for (let wordIndex = 0; wordIndex < typedWords.length; wordIndex++) {
+    const analysis = analyzeWord(typedWords[wordIndex]);
+    const isName =
+      analysis.match !== null &&
+      ((wordIndex === 0 && analysis.isNameWhenFirst) ||
+        isNameInContext(analysis.match, typedWords, wordIndex));
+    if (isName && !analysis.mayBeSurname) {
+      return analysis.result;
+    }
+    if (result !== NO_MATCH || analysis.isStopWord) {
+      break;
+    }
+    if (isName) {
+      result = analysis.result;
+    }
   }
-  const { nameDayId, matchedName, candidateIds } = chooseNameDay(match.entries);
-  return { nameDayId, matchedName, typedName: match.word.typed, candidateIds };
+  return result;
 }

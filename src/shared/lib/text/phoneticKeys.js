@@ -1,30 +1,29 @@
 /**
  * A phonetic key spells the sounds of a word in capital Latin letters, with Q for «θ», so that
- * «Γιώργος», "Yorgos" and "Giwrgos" share the key GIORGOS. In `soundsBySpelling.json`, "|"
- * separates the readings of a spelling, likeliest first; "^" and "$" mark the ends of the word.
+ * «Γιώργος», "Yorgos" and "Giwrgos" share the key GIORGOS.
+ *
+ * In `soundsBySpelling.json`, "|" separates the readings of a spelling, likeliest first, and "^"
+ * is the start of the word. The longest spelling wins, and each of its prefixes must be listed too.
  */
 import soundsBySpelling from "./soundsBySpelling.json";
 
-const MAX_KEY_COUNT = 24;
+const MAX_KEY_COUNT = 32;
 
-function createTrieNode() {
-  return { children: [], readings: null };
-}
-
-/** Returns a trie of the spellings, whose children are indexed by character code. */
+/** Returns a trie of the spellings, in which children are indexed by character code. */
 function buildSpellingTrie() {
-  const root = createTrieNode();
+  const root = { children: [], readings: [""] };
   for (const [spelling, readings] of Object.values(soundsBySpelling).flatMap(Object.entries)) {
     let node = root;
     for (const character of spelling) {
-      node = node.children[character.charCodeAt(0)] ??= createTrieNode();
+      node = node.children[character.charCodeAt(0)] ??= { children: [], readings: [] };
     }
     node.readings = readings.split("|");
   }
   return root;
 }
 
-const SPELLING_TRIE = buildSpellingTrie();
+const ROOT_NODE = buildSpellingTrie();
+const WORD_START_NODE = ROOT_NODE.children["^".charCodeAt(0)];
 
 function appendReadings(keys, sharedSounds, readings) {
   const readingCount = keys.length * readings.length > MAX_KEY_COUNT ? 1 : readings.length;
@@ -42,40 +41,34 @@ function appendReadings(keys, sharedSounds, readings) {
  * several, since "x" is «ξ» or «χ» and "h" is «χ» or «η».
  */
 export function listPhoneticKeys(normalizedWord) {
-  const text = `^${normalizedWord}$`;
   let keys = [""];
   let sharedSounds = "";
   let previousSound = "";
-  let start = 0;
+  let node = WORD_START_NODE;
 
-  while (start < text.length) {
-    // Find the longest spelling that begins at `start`.
-    let readings = null;
-    let end = start + 1;
-    let node = SPELLING_TRIE.children[text.charCodeAt(start)];
-    for (let position = end; node !== undefined; position++) {
-      if (node.readings !== null) {
-        readings = node.readings;
-        end = position;
-      }
-      node = node.children.length > 0 ? node.children[text.charCodeAt(position)] : undefined;
-    }
-    readings ??= [text[start]];
-    start = end;
-
-    // A doubled letter sounds like a single one.
-    if (readings[0] === previousSound) {
+  // The extra pass, with no character, completes the last spelling.
+  for (let index = 0; index <= normalizedWord.length; index++) {
+    const characterCode = normalizedWord.charCodeAt(index) || 0;
+    const longerSpellingNode = node.children[characterCode];
+    if (longerSpellingNode !== undefined) {
+      node = longerSpellingNode;
       continue;
     }
-    previousSound = readings[0];
-    if (readings.length === 1) {
-      sharedSounds += previousSound;
-    } else {
-      keys = appendReadings(keys, sharedSounds, readings);
-      sharedSounds = "";
+
+    const { readings } = node;
+    // A doubled letter sounds like a single one.
+    if (readings[0] !== previousSound) {
+      previousSound = readings[0];
+      if (readings.length === 1) {
+        sharedSounds += previousSound;
+      } else {
+        keys = appendReadings(keys, sharedSounds, readings);
+        sharedSounds = "";
+      }
     }
+    node = ROOT_NODE.children[characterCode] ?? { children: [], readings: [normalizedWord[index]] };
   }
-  return keys.map((key) => key + sharedSounds);
+  return appendReadings(keys, sharedSounds, ROOT_NODE.readings);
 }
 
 /** Returns the likeliest key of `normalizedWord`. */

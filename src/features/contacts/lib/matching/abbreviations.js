@@ -1,34 +1,19 @@
-import { normalizeText } from "../../../../shared/lib/text/normalizeText";
-import { listPhoneticKeys } from "../../../../shared/lib/text/phoneticKeys";
-import { hasGreekLetters, transliterateToLatin } from "../../../../shared/lib/text/transliterate";
-import { getNameIndex } from "../../../calendar/lib/nameIndex";
-import abbreviations from "../../data/abbreviations.json";
-import { listSimilarNames } from "./similarNames";
+import { getPhoneticKey } from "../../../../shared/lib/text/phoneticKeys";
+import shortestAbbreviations from "../../data/abbreviations.json";
 
-const FULL_SPELLING_BY_ABBREVIATION = new Map(
-  Object.entries(abbreviations).flatMap(([name, shortForms]) =>
-    shortForms.map((shortForm) => [normalizeText(shortForm), normalizeText(name)]),
-  ),
-);
+const CONSONANT_PATTERN = /[^αεηιουω]/;
 
-/** Returns the entries of the name that `word` shortens: «Δημ.» is Δημήτριος. */
-export function findAbbreviatedName(word) {
-  return getNameIndex().entriesBySpelling.get(FULL_SPELLING_BY_ABBREVIATION.get(word.spelling));
-}
-
-/** Returns the name that «Κων/νος» contracts, in the alphabet of `start`, or undefined. */
-export function expandContraction(start, end) {
-  for (const key of listPhoneticKeys(normalizeText(`${start}/${end}`))) {
-    const [startKey, endKey] = key.split("/");
-    const entry = listSimilarNames(key).find(
-      ({ phoneticKey }) =>
-        phoneticKey.length >= key.length &&
-        phoneticKey.startsWith(startKey) &&
-        phoneticKey.endsWith(endKey),
-    );
-    if (entry) {
-      return hasGreekLetters(start) ? entry.name : transliterateToLatin(entry.name);
+/**
+ * Returns the phonetic keys of a name cut after any consonant, from its shortest abbreviation on:
+ * «Κων.», «Κωνστ.», «Κωνσταντ.».
+ */
+export function listAbbreviations({ name, spelling }) {
+  const keys = [];
+  const minLength = shortestAbbreviations[name]?.length ?? spelling.length;
+  for (let length = minLength; length < spelling.length; length++) {
+    if (CONSONANT_PATTERN.test(spelling[length - 1])) {
+      keys.push(getPhoneticKey(spelling.slice(0, length)));
     }
   }
-  return undefined;
+  return keys;
 }

@@ -1,32 +1,30 @@
-import { findMainName } from "./mainNames";
+import { getNameIndex } from "../../../calendar/lib/nameIndex";
+import { isPopularName } from "./popularNames";
 
-const MIN_POPULARITY = 70;
 const MIN_NAME_LENGTH = 5;
 // Nearly every double name that is written as one word begins with Μαρία or Άννα.
-const DOUBLE_NAME_PATTERN = /^(MARIA|ANA)(.{4,})$/;
-// A final vowel, N or S makes another name or a genitive: Marian, «Μαρίας».
-const TRAILING_INITIAL_PATTERN = /[^AEIOUNS]$/;
-const LEADING_INITIAL_PATTERN = /^[A-ZΑ-Ω][A-ZΆ-Ω][a-zά-ώ]/;
-
-/** Returns the entry of the first name in «Μαριαχριστίνα». */
-export function findDoubleName(phoneticKey) {
-  const parts = DOUBLE_NAME_PATTERN.exec(phoneticKey);
-  return parts !== null && findMainName(parts[2])?.nameDay.gender === "female"
-    ? findMainName(parts[1])
-    : undefined;
-}
+const DOUBLE_NAME_PATTERN = /^(MARIA|ANA)(.{5,})$/;
+// Other final letters make foreign words and names: "stellar", "Marian", «Μαρίας».
+const TRAILING_INITIAL_PATTERN = /[AIS][DFGHKMPTVZ]$/;
+const LEADING_INITIAL_PATTERN = /^[A-ZΑ-Ω][A-ZΆ-Ω][a-zά-ώ]{3}/;
 
 function findPopularName(phoneticKey) {
-  const entry = phoneticKey.length >= MIN_NAME_LENGTH ? findMainName(phoneticKey) : undefined;
-  return entry?.nameDay.popularity >= MIN_POPULARITY ? entry : undefined;
+  return getNameIndex().entriesByPhoneticKey.get(phoneticKey)?.find(isPopularName);
+}
+
+/** Returns the entry of the first name in «Μαριαχριστίνα». */
+export function findDoubleName(word) {
+  const parts = DOUBLE_NAME_PATTERN.exec(word.phoneticKeys[0]);
+  return parts && findPopularName(parts[2])?.nameDay.gender === "female"
+    ? findPopularName(parts[1])
+    : undefined;
 }
 
 /** Returns the entry of the name in "mariak" or "KMaria". */
-export function findNameWithInitial(phoneticKey, typedWord) {
-  if (TRAILING_INITIAL_PATTERN.test(phoneticKey)) {
-    return findPopularName(phoneticKey.slice(0, -1));
+export function findNameWithInitial(word) {
+  const key = word.phoneticKeys[0];
+  if (key.length > MIN_NAME_LENGTH && TRAILING_INITIAL_PATTERN.test(key)) {
+    return findPopularName(key.slice(0, -1));
   }
-  return LEADING_INITIAL_PATTERN.test(typedWord)
-    ? findPopularName(phoneticKey.slice(1))
-    : undefined;
+  return LEADING_INITIAL_PATTERN.test(word.typed) ? findPopularName(key.slice(1)) : undefined;
 }

@@ -8,6 +8,7 @@ import { WORD_ROLES } from "./wordRoles";
 
 const NAMES_USED_AS_BRANDS = new Set(namesUsedAsBrands);
 const OWNED_ROLES = [WORD_ROLES.relation, WORD_ROLES.description, WORD_ROLES.business];
+const BUSINESS_ROLES = [WORD_ROLES.business, WORD_ROLES.stop];
 const MAX_INITIALS_LENGTH = 2;
 
 function parseWordAt(typedWords, wordIndex) {
@@ -15,9 +16,10 @@ function parseWordAt(typedWords, wordIndex) {
 }
 
 /** «Μαμά Κώστα» and «Κώστα μαμά» are not Κώστας. */
-function isPossessive(match, typedWords, wordIndex) {
+function isPossessive({ word, entries, isTentative }, typedWords, wordIndex) {
   return (
-    isGenitive(match) &&
+    isTentative &&
+    isGenitive(word, entries[0]) &&
     (OWNED_ROLES.includes(parseWordAt(typedWords, wordIndex - 1)?.role) ||
       parseWordAt(typedWords, wordIndex + 1)?.role === WORD_ROLES.relation)
   );
@@ -34,12 +36,11 @@ function startsPhrase({ entries }, typedWords, wordIndex) {
 }
 
 /** "Olympia Travel" is a business, while «Μαρία τράπεζα» works at one. */
-function namesBusiness({ entries, isTentative }, typedWords) {
+function namesBusiness({ entries, isTentative }, typedWords, wordIndex) {
   return (
     (isTentative || NAMES_USED_AS_BRANDS.has(entries[0].name)) &&
-    typedWords
-      .map(parseWord)
-      .some(({ role }) => role === WORD_ROLES.business || role === WORD_ROLES.stop)
+    (BUSINESS_ROLES.includes(parseWordAt(typedWords, wordIndex - 1)?.role) ||
+      BUSINESS_ROLES.includes(parseWordAt(typedWords, wordIndex + 1)?.role))
   );
 }
 
@@ -61,7 +62,12 @@ export function isNameInContext(match, typedWords, wordIndex) {
   return !(
     isPossessive(match, typedWords, wordIndex) ||
     startsPhrase(match, typedWords, wordIndex) ||
-    namesBusiness(match, typedWords) ||
+    namesBusiness(match, typedWords, wordIndex) ||
     isForeignSurname(match, typedWords, wordIndex)
   );
+}
+
+/** Tells whether `isNameInContext` can be false for `match` when its word is the first. */
+export function dependsOnLaterWords({ entries, isTentative }) {
+  return isTentative || entries[0].name in phrases || NAMES_USED_AS_BRANDS.has(entries[0].name);
 }

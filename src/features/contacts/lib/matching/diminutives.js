@@ -1,28 +1,24 @@
+import { normalizeText } from "../../../../shared/lib/text/normalizeText";
+import { getPhoneticKey } from "../../../../shared/lib/text/phoneticKeys";
 import diminutiveSuffixes from "../../data/diminutiveSuffixes.json";
-import { findMainName } from "./mainNames";
 
-// Less popular names have few diminutives, and their stems are those of many ordinary words.
-const MIN_BASE_POPULARITY = 50;
-const SUFFIX_PATTERN = new RegExp(`(?:${Object.keys(diminutiveSuffixes).join("|")})$`);
+const NAME_ENDING_PATTERN = /I?[AIO]S?$/;
+const MIN_STEM_LENGTH = 3;
 
-function isDiminutiveBase(entry, gender) {
-  return (
-    entry?.nameDay.gender === gender &&
-    entry.nameDay.popularity >= MIN_BASE_POPULARITY &&
-    // The same suffixes turn a man's formal name into a surname: Θεοδωράκης.
-    (gender === "female" || entry.variantIndex === 0)
-  );
-}
+const getSuffixKey = (suffix) => getPhoneticKey(normalizeText(suffix));
+const SUFFIX_KEYS_BY_GENDER = {
+  male: diminutiveSuffixes.male.map(getSuffixKey),
+  female: diminutiveSuffixes.female.map(getSuffixKey),
+};
 
-/** Returns the entry of the name that `phoneticKey` is a diminutive of: «Σοφάκι» is Σοφία. */
-export function findDiminutiveBase(phoneticKey) {
-  const suffixMatch = SUFFIX_PATTERN.exec(phoneticKey);
-  if (suffixMatch === null) {
-    return undefined;
+/** Returns the phonetic keys of the diminutives of an everyday name. */
+export function listDiminutives({ phoneticKey, variantIndex, nameDay }) {
+  // The same suffixes turn a formal name into a surname: Θεοδωράκης.
+  if (variantIndex > 0) {
+    return [];
   }
-  const stem = phoneticKey.slice(0, suffixMatch.index);
-  const { gender, baseEndings } = diminutiveSuffixes[suffixMatch[0]];
-  return baseEndings
-    .map((ending) => findMainName(stem + ending))
-    .find((entry) => isDiminutiveBase(entry, gender));
+  const stem = phoneticKey.replace(NAME_ENDING_PATTERN, "");
+  return stem.length < MIN_STEM_LENGTH
+    ? []
+    : SUFFIX_KEYS_BY_GENDER[nameDay.gender].map((suffixKey) => stem + suffixKey);
 }

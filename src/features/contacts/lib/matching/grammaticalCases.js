@@ -1,40 +1,33 @@
-import { isMainName } from "../../../calendar/lib/nameIndex";
-import { findMainName } from "./mainNames";
-import { getStressIndex } from "./stress";
-import { isAlsoSurname } from "./surnames";
+import { isMainName, isRareName } from "../../../calendar/lib/nameIndex";
+import { createFormLookup } from "./createFormLookup";
+import { hasStress, isStressedDifferently } from "./stress";
+import { hasSurnameEnding } from "./surnames";
 
-const MIN_INFLECTED_POPULARITY = 50;
-
-function findInflectedName(nominativeKey, gender) {
-  const entry = findMainName(nominativeKey);
-  return entry?.nameDay.gender === gender && entry.nameDay.popularity >= MIN_INFLECTED_POPULARITY
-    ? entry
-    : undefined;
-}
-
-/** Returns the entry of the man's name that lost its final «ς»: «Γιώργο», "Dimitri". */
-export function findVocativeBase(phoneticKey) {
-  const entry = findInflectedName(`${phoneticKey}S`, "male");
+/** Returns the phonetic key of a man's name without its final «ς»: «Γιώργο», "Dimitri". */
+export function listVocatives(entry) {
   // «Γιαννάκη» is a woman's surname.
-  return entry && !isAlsoSurname(entry) ? entry : undefined;
+  const hasVocative =
+    entry.nameDay.gender === "male" && entry.phoneticKey.endsWith("S") && !hasSurnameEnding(entry);
+  return hasVocative ? [entry.phoneticKey.slice(0, -1)] : [];
 }
 
-/** «Κώστα» is the genitive of Κώστας, and «Ζωής» of Ζωή. Genitives in -ου match no name anyway. */
-function findGenitiveBase(phoneticKey) {
-  if (phoneticKey.endsWith("S")) {
-    return findInflectedName(phoneticKey.slice(0, -1), "female");
-  }
-  return phoneticKey.endsWith("O") ? undefined : findInflectedName(`${phoneticKey}S`, "male");
+/** Leaves out the genitive in «-ου», which is never spelled like a name. */
+function listGenitives(entry) {
+  return entry.nameDay.gender === "female"
+    ? [`${entry.phoneticKey}S`]
+    : listVocatives(entry).filter((key) => !key.endsWith("O"));
 }
 
-/** Tells whether the word of a match is likelier a genitive, as «Ηλία» is, than a nominative. */
-export function isGenitive({ word, entries: [entry] }) {
-  if (!word.phoneticKeys.some(findGenitiveBase)) {
+const findGenitiveBase = createFormLookup(listGenitives);
+
+function isSurelyNominative(word, entry) {
+  if (isRareName(entry) || !word.phoneticKeys.includes(entry.phoneticKey)) {
     return false;
   }
-  if (!word.phoneticKeys.includes(entry.phoneticKey)) {
-    return true;
-  }
-  const stressIndex = getStressIndex(word.typed);
-  return stressIndex === -1 ? !isMainName(entry) : stressIndex !== getStressIndex(entry.name);
+  return hasStress(word.typed) ? !isStressedDifferently(word.typed, entry.name) : isMainName(entry);
+}
+
+/** Tells whether `word`, which matched `entry`, is likelier a genitive: «Ηλία» is not Ήλια. */
+export function isGenitive(word, entry) {
+  return findGenitiveBase(word) !== undefined && !isSurelyNominative(word, entry);
 }

@@ -1,25 +1,29 @@
 import namesUsedAsSurnames from "../../data/namesUsedAsSurnames.json";
 
-// The patterns apply to phonetic keys.
-const SURNAME_ONLY_ENDING_PATTERN = /(?:OU|OPOULOS|IDIS|IADIS|ATOS)$/;
+// Shorter words with these endings include «Αγίου».
+const MIN_SURNAME_LENGTH = 7;
+const SURNAME_ONLY_PATTERN =
+  /(?:(?:[ιί]δ?|[αά][δκτ]|γλ|πο[υύ]λ)ου|πουλο[ςσ]|(?:id?|a[dkt]|gl|poul)ou|poulos)$/i;
+// These two patterns apply to phonetic keys.
 const DIMINUTIVE_SURNAME_ENDING_PATTERN = /...AK[IO]S$/;
-const USUAL_SURNAME_ENDING_PATTERN = /..(?:[AEIO]S|OU|.[AI])$/;
+const GREEK_SURNAME_ENDING_PATTERN = /...(?:[AEIO]S|OU|.[AI])$/;
 
 const NAMES_USED_AS_SURNAMES = new Set(namesUsedAsSurnames);
 
-/** Tells whether `word` ends like Γεωργίου, from which no first name may be derived. */
-export function isSurnameOnly(word) {
-  return SURNAME_ONLY_ENDING_PATTERN.test(word.phoneticKeys[0]);
+/** Tells whether `typedWord` ends like Γεωργίου or Μαρκόπουλος, as no first name does. */
+export function isSurnameOnly(typedWord) {
+  return typedWord.length >= MIN_SURNAME_LENGTH && SURNAME_ONLY_PATTERN.test(typedWord);
 }
 
 export function mayBeGreekSurname(word) {
-  return word.phoneticKeys.some((key) => USUAL_SURNAME_ENDING_PATTERN.test(key));
+  return word.phoneticKeys.some((key) => GREEK_SURNAME_ENDING_PATTERN.test(key));
+}
+
+export function hasSurnameEnding(entry) {
+  return DIMINUTIVE_SURNAME_ENDING_PATTERN.test(entry.phoneticKey);
 }
 
 /** Tells whether the name of `entry` is a surname too, as Πετράκης and Ρήγας are. */
 export function isAlsoSurname(entry) {
-  return (
-    NAMES_USED_AS_SURNAMES.has(entry.name) ||
-    DIMINUTIVE_SURNAME_ENDING_PATTERN.test(entry.phoneticKey)
-  );
+  return NAMES_USED_AS_SURNAMES.has(entry.name) || hasSurnameEnding(entry);
 }

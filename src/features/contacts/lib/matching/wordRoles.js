@@ -9,7 +9,7 @@ import relationWords from "../../data/relationWords.json";
 import stopWords from "../../data/stopWords.json";
 import titleWords from "../../data/titleWords.json";
 import { findByKeys } from "./findByKeys";
-import { getStressIndex } from "./stress";
+import { hasStress, isStressedDifferently } from "./stress";
 
 export const WORD_ROLES = {
   /** «κύριε»: the name after it may be in the vocative. */
@@ -50,18 +50,20 @@ function buildRoleIndex() {
       }
     }
   }
-  const homographStressBySpelling = new Map(
-    homographs.map((word) => [normalizeText(word), getStressIndex(word)]),
-  );
-  return { roleByPhoneticKey, roleBySpelling, homographStressBySpelling };
+  const homographBySpelling = new Map(homographs.map((word) => [normalizeText(word), word]));
+  return { roleByPhoneticKey, roleBySpelling, homographBySpelling };
 }
 
 /** Returns one of `WORD_ROLES`, or null for a word that no list has. */
 export function findWordRole(typedWord, spelling, phoneticKeys) {
   roleIndex ??= buildRoleIndex();
   // Only the accent tells the city «Αθήνα» from the name «Αθηνά».
-  const homographStress = roleIndex.homographStressBySpelling.get(spelling);
-  if (homographStress !== undefined && homographStress === getStressIndex(typedWord)) {
+  const homograph = roleIndex.homographBySpelling.get(spelling);
+  if (
+    homograph !== undefined &&
+    hasStress(typedWord) &&
+    !isStressedDifferently(typedWord, homograph)
+  ) {
     return WORD_ROLES.ordinary;
   }
   return (

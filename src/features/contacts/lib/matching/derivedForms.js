@@ -1,0 +1,31 @@
+import { listAbbreviations } from "./abbreviations";
+import { findDoubleName, findNameWithInitial } from "./compoundWords";
+import { createFormLookup } from "./createFormLookup";
+import { listDiminutives } from "./diminutives";
+import { listVocatives } from "./grammaticalCases";
+import { listMisspellings } from "./misspellings";
+import { isDifferentGreekWord } from "./phoneticSpellings";
+
+// «Δημητράκι» is a diminutive and «Δημητράκη» is a surname.
+const SURNAME_SPELLING_PATTERN = /(?:ακη|akh)$/;
+
+// These forms keep the stress of the name.
+const findBySimilarForm = createFormLookup((entry) =>
+  listVocatives(entry).concat(listMisspellings(entry)),
+);
+const findByChangedEnding = createFormLookup((entry) =>
+  listDiminutives(entry).concat(listAbbreviations(entry)),
+);
+
+/** Returns the entry of the popular name that `word` is an unlisted form of, or undefined. */
+export function findDerivedName(word) {
+  const similarEntry = findBySimilarForm(word);
+  if (similarEntry !== undefined && !isDifferentGreekWord(word, similarEntry)) {
+    return similarEntry;
+  }
+  const baseEntry = findByChangedEnding(word);
+  if (baseEntry !== undefined && !SURNAME_SPELLING_PATTERN.test(word.spelling)) {
+    return baseEntry;
+  }
+  return findDoubleName(word) ?? findNameWithInitial(word);
+}
