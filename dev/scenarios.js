@@ -1,24 +1,26 @@
 import { generateContacts } from "../benchmark/generateContacts";
+import { createSampleBirthdayEntries } from "./samples/sampleBirthdays";
 import { createBusyDayContacts, createSampleContacts } from "./samples/sampleContacts";
 
 function createPermissionOptions(status) {
-  return { contactsPermission: status };
+  return { contactsPermission: status, locationPermission: status };
+}
+
+function createSampleOptions(date) {
+  return { contacts: createSampleContacts(date), storedEntries: createSampleBirthdayEntries(date) };
 }
 
 /** Each scenario returns the options of `createFakeServices` for the previewed date. */
 export const SCENARIOS = {
-  default: (date) => ({ contacts: createSampleContacts(date) }),
+  default: createSampleOptions,
   "first-run": (date) => ({
     contacts: createSampleContacts(date),
     ...createPermissionOptions("undetermined"),
   }),
-  denied: (date) => ({
-    contacts: createSampleContacts(date),
-    ...createPermissionOptions("blocked"),
-  }),
+  denied: (date) => ({ ...createSampleOptions(date), ...createPermissionOptions("blocked") }),
   failing: (date) => ({
-    contacts: createSampleContacts(date),
-    failingServices: ["contacts", "linking"],
+    ...createSampleOptions(date),
+    failingServices: ["contacts", "linking", "location", "sharing"],
   }),
   empty: () => ({}),
   busy: (date) => ({ contacts: createBusyDayContacts(date, 40) }),

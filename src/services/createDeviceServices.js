@@ -1,9 +1,12 @@
 import { clock } from "./clock";
 import { contacts } from "./contacts";
+import { haptics } from "./haptics";
 import { linking } from "./linking";
 import { locale } from "./locale";
+import { location } from "./location";
+import { sharing } from "./sharing";
 import { storage } from "./storage";
 
 export function createDeviceServices() {
-  return { clock, contacts, linking, locale, storage };
+  return { clock, contacts, haptics, linking, locale, location, sharing, storage };
 }

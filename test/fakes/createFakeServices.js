@@ -2,6 +2,8 @@ import { addFailureControl } from "./failureControl";
 import { createFakeClock } from "./fakeClock";
 import { createFakeContacts } from "./fakeContacts";
 import { createFakeLinking } from "./fakeLinking";
+import { createFakeLocation } from "./fakeLocation";
+import { createFakeSharing } from "./fakeSharing";
 import { createFakeStorage } from "./fakeStorage";
 
 const DEFAULT_OPTIONS = {
@@ -23,8 +25,11 @@ export function createFakeServices(overrides) {
   const services = {
     clock,
     contacts: addFailureControl(createFakeContacts(options)),
+    haptics: { playConfirmation: async () => {} },
     linking: addFailureControl(createFakeLinking(options)),
     locale: { listLanguageCodes: () => [options.language] },
+    location: addFailureControl(createFakeLocation(options)),
+    sharing: addFailureControl(createFakeSharing(options)),
     storage: addFailureControl(createFakeStorage(options)),
   };
   options.failingServices.forEach((name) => services[name].startFailing());

@@ -1,10 +1,24 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import astronomyRoutes from "../../features/astronomy/routes";
+import birthdaysRoutes from "../../features/birthdays/routes";
+import contactsRoutes from "../../features/contacts/routes";
+import greetingsRoutes from "../../features/greetings/routes";
+import searchRoutes from "../../features/search/routes";
+import settingsRoutes from "../../features/settings/routes";
 import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
 
-const SCREENS = { Tabs: TabNavigator };
+const SCREENS = {
+  Tabs: TabNavigator,
+  ...astronomyRoutes,
+  ...birthdaysRoutes,
+  ...contactsRoutes,
+  ...greetingsRoutes,
+  ...searchRoutes,
+  ...settingsRoutes,
+};
 
 export default function StackNavigator() {
   return (

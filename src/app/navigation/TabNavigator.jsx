@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import UpcomingScreen from "../../features/agenda/screens/UpcomingScreen";
+import BirthdaysScreen from "../../features/birthdays/screens/BirthdaysScreen";
+import HolidaysScreen from "../../features/calendar/screens/HolidaysScreen";
 import SettingsScreen from "../../features/settings/screens/SettingsScreen";
 import TodayScreen from "../../features/today/screens/TodayScreen";
 import { useI18n } from "../../shared/providers/I18nProvider";
@@ -11,6 +13,8 @@ const Tab = createBottomTabNavigator();
 const TABS = [
   { name: "Today", icon: "today", component: TodayScreen },
   { name: "Upcoming", icon: "calendar", component: UpcomingScreen },
+  { name: "Holidays", icon: "flag", component: HolidaysScreen },
+  { name: "Birthdays", icon: "gift", component: BirthdaysScreen },
   { name: "Settings", icon: "settings", component: SettingsScreen },
 ];
 

@@ -7,7 +7,7 @@ import { buildAgenda } from "../lib/buildAgenda";
 export function useAgenda(startDate, dayCount) {
   const { contactLinks, isLoading } = useContactLinks();
   const days = useMemo(
-    () => buildAgenda({ startDate, dayCount, contactLinks }),
+    () => buildAgenda({ startDate, dayCount, contactLinks, birthdays: [] }),
     [startDate, dayCount, contactLinks],
   );
   return { days, isLoading };

@@ -1,29 +1,27 @@
-import { listDates } from "../../../shared/lib/dates";
-import { groupBy } from "../../../shared/lib/groupBy";
+import { getYear, listDates } from "../../../shared/lib/dates";
 import { listPublicHolidaysOnDate } from "../../calendar/lib/holidays";
 import { listFeastsOnDate, listNameDaysOnDate } from "../../calendar/lib/nameDays";
+import { MAX_YEAR } from "../../calendar/lib/supportedRange";
 import { listWorldDaysOnDate } from "../../calendar/lib/worldDays";
-import { createContactCelebrant } from "../../greetings/lib/celebrant";
+import { createCelebrantLookup } from "./celebrantLookup";
 
 /**
  * The one answer to "who celebrates on these dates". Returns
- * `{ date, feasts, nameDays, holidays, worldDays, celebrants }` for each day.
+ * `{ date, feasts, nameDays, holidays, worldDays, celebrants }` for each day up to `MAX_YEAR`.
  */
-export function buildAgenda({ startDate, dayCount, contactLinks }) {
-  const linksByNameDayId = groupBy(contactLinks, (link) => link.nameDayId);
-  return listDates(startDate, dayCount).map((date) => {
-    const nameDays = listNameDaysOnDate(date).filter(({ names }) => names.length > 0);
-    return {
-      date,
-      feasts: listFeastsOnDate(date),
-      nameDays,
-      holidays: listPublicHolidaysOnDate(date),
-      worldDays: listWorldDaysOnDate(date),
-      celebrants: nameDays.flatMap((nameDay) =>
-        (linksByNameDayId.get(nameDay.id) ?? []).map((link) =>
-          createContactCelebrant(link, nameDay, date),
-        ),
-      ),
-    };
-  });
+export function buildAgenda({ startDate, dayCount, contactLinks, birthdays }) {
+  const listCelebrants = createCelebrantLookup(contactLinks, birthdays);
+  return listDates(startDate, dayCount)
+    .filter((date) => getYear(date) <= MAX_YEAR)
+    .map((date) => {
+      const nameDays = listNameDaysOnDate(date).filter(({ names }) => names.length > 0);
+      return {
+        date,
+        feasts: listFeastsOnDate(date),
+        nameDays,
+        holidays: listPublicHolidaysOnDate(date),
+        worldDays: listWorldDaysOnDate(date),
+        celebrants: listCelebrants(date, nameDays),
+      };
+    });
 }

@@ -1,4 +1,8 @@
-/** A celebrant is one person on one date, with the occasion that they celebrate. */
+/**
+ * A celebrant is one person on one date: `{ personId, date, displayName, contactId, birthdayId,
+ * phone, isFavorite, nameDay, matchedName, isBirthday, age }`. It has a `nameDay`, `isBirthday`,
+ * or both; a field that does not apply is null.
+ */
 import { getStrings } from "../../../shared/i18n/strings";
 import { getNameLabel } from "../../calendar/lib/labels";
 
@@ -8,13 +12,18 @@ export function createContactCelebrant(contactLink, nameDay, date) {
     date,
     displayName: contactLink.displayName,
     contactId: contactLink.contactId,
+    birthdayId: null,
+    phone: null,
+    isFavorite: contactLink.isFavorite === true,
     nameDay,
-    matchedName: contactLink.matchedName ?? nameDay.names[0],
+    matchedName: contactLink.matchedName ?? null,
+    isBirthday: false,
+    age: null,
   };
 }
 
 /** Returns text such as "Name day · Antonis". */
-export function describeOccasion({ nameDay, matchedName }, language) {
+export function describeOccasion({ nameDay }, language) {
   const { greetings } = getStrings(language);
-  return `${greetings.nameDayOccasion} · ${getNameLabel(nameDay, language, matchedName)}`;
+  return nameDay ? `${greetings.nameDayOccasion} · ${getNameLabel(nameDay, language)}` : "";
 }

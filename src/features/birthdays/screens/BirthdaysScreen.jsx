@@ -1,0 +1,7 @@
+import TabScreen from "../../../shared/components/TabScreen";
+import { useI18n } from "../../../shared/providers/I18nProvider";
+
+export default function BirthdaysScreen() {
+  const { strings } = useI18n();
+  return <TabScreen title={strings.common.tabs.Birthdays} />;
+}
