@@ -1,18 +1,24 @@
-import Avatar from "../../../shared/components/Avatar";
 import ListRow from "../../../shared/components/ListRow";
-import { formatWeekdayDate } from "../../../shared/i18n/formatDate";
 import { useI18n } from "../../../shared/providers/I18nProvider";
+import { useCelebrantLabel } from "../hooks/useCelebrantLabel";
+import { useGreetingStatus } from "../hooks/useGreetingStatus";
 import { describeOccasion } from "../lib/celebrant";
+import { openGreetSheet } from "../stores/greetSheetStore";
+import CelebrantAvatar from "./CelebrantAvatar";
+import GreetingMark from "./GreetingMark";
 
 export default function CelebrantRow({ celebrant }) {
   const { language } = useI18n();
-  const occasion = describeOccasion(celebrant, language);
+  const { isDue, isGreeted } = useGreetingStatus(celebrant);
+  const label = useCelebrantLabel(celebrant, isGreeted);
   return (
     <ListRow
-      aria-label={`${celebrant.displayName}, ${occasion}, ${formatWeekdayDate(celebrant.date, language)}`}
+      aria-label={label}
       title={celebrant.displayName}
-      subtitle={occasion}
-      leading={<Avatar displayName={celebrant.displayName} />}
+      subtitle={describeOccasion(celebrant, language)}
+      leading={<CelebrantAvatar celebrant={celebrant} />}
+      trailing={isDue && <GreetingMark isGreeted={isGreeted} />}
+      onPress={() => openGreetSheet(celebrant)}
     />
   );
 }

@@ -22,8 +22,20 @@ export function createContactCelebrant(contactLink, nameDay, date) {
   };
 }
 
-/** Returns text such as "Name day · Antonis". */
-export function describeOccasion({ nameDay }, language) {
-  const { greetings } = getStrings(language);
-  return nameDay ? `${greetings.nameDayOccasion} · ${getNameLabel(nameDay, language)}` : "";
+/** Returns the tone of the celebrant's avatar, chip and greeting. */
+export function getCelebrantTone({ isBirthday }) {
+  return isBirthday ? "birthday" : "accent";
+}
+
+/** Returns text such as "Name day · Antonis" or "Birthday · turns 37". */
+export function describeOccasion({ nameDay, isBirthday, age }, language) {
+  const { occasions } = getStrings(language).greetings;
+  if (!isBirthday) {
+    return `${occasions.nameDay} · ${getNameLabel(nameDay, language)}`;
+  }
+  const occasion = nameDay ? occasions.both : occasions.birthday;
+  if (age === null) {
+    return occasion;
+  }
+  return `${occasion} · ${age === 0 ? occasions.dayOfBirth : occasions.turns(age)}`;
 }

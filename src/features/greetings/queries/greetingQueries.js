@@ -1,0 +1,21 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { useStorageMutation } from "../../../shared/hooks/useStorageMutation";
+import { useServices } from "../../../shared/providers/ServicesProvider";
+import { storedGreetingRecords, updateGreetingRecords } from "../lib/greetingRecords";
+
+const GREETING_RECORDS_QUERY_KEY = ["greetingRecords"];
+
+export function useGreetingRecordsQuery(select) {
+  const { storage } = useServices();
+  return useQuery({
+    queryKey: GREETING_RECORDS_QUERY_KEY,
+    queryFn: () => storedGreetingRecords.read(storage),
+    select,
+  });
+}
+
+/** The mutation takes `{ celebrant, isGreeted, currentDate }`. */
+export function useUpdateGreetingRecordsMutation() {
+  return useStorageMutation(GREETING_RECORDS_QUERY_KEY, updateGreetingRecords);
+}
