@@ -1,7 +1,7 @@
 /**
  * Look-ups over every name, shared by search and contact matching and built on first use.
  * A name entry is `{ name, spelling, phoneticKey, variantIndex, nameDay }`: one Greek variant, its
- * position in its group, and the group's primary NameDay. The most popular group is always first.
+ * position in its group, and the group's primary NameDay. `entries` is in order of popularity.
  */
 import { groupBy } from "../../../shared/lib/groupBy";
 import { normalizeText } from "../../../shared/lib/text/normalizeText";
@@ -35,27 +35,26 @@ function indexEnglishNames(entriesBySpelling) {
   const entriesByEnglishName = new Map();
   for (const [greekName, equivalents] of Object.entries(englishNames)) {
     const entries = entriesBySpelling.get(normalizeText(greekName));
+    if (entries === undefined) {
+      throw new Error(`englishNames.json has "${greekName}", which is not in any name group`);
+    }
     for (const spelling of equivalents.map(normalizeText)) {
-      const otherEntries = entriesByEnglishName.get(spelling);
       entriesByEnglishName.set(
         spelling,
-        otherEntries?.concat(entries).sort(compareByPopularity) ?? entries,
+        entriesByEnglishName.get(spelling)?.concat(entries) ?? entries,
       );
     }
   }
   return entriesByEnglishName;
 }
 
+/** Serves the few `latinNames` that no rule derives. Each stands for its group's everyday form. */
 function indexLatinNames(entries) {
   const entriesByLatinName = new Map();
   for (const entry of entries.filter(({ variantIndex }) => variantIndex === 0).reverse()) {
     entry.nameDay.latinNames.forEach((name) => entriesByLatinName.set(name.toLowerCase(), [entry]));
   }
   return entriesByLatinName;
-}
-
-export function compareByPopularity(firstEntry, secondEntry) {
-  return secondEntry.nameDay.popularity - firstEntry.nameDay.popularity;
 }
 
 function buildNameIndex() {

@@ -1,8 +1,24 @@
 import { getWordAnalyzer } from "./matching/analyzeWord";
-import { isNameInContext } from "./matching/context";
+import { isRuledOutByNextWord, isRuledOutByPreviousWord } from "./matching/context";
 import { splitIntoWords } from "./matching/splitIntoWords";
+import { WORD_ROLES } from "./matching/wordRoles";
 
 const NO_MATCH = { nameDayId: null, matchedName: null, typedName: null, candidateIds: [] };
+
+function fitsContext({ match, needsNextWord }, typedWords, wordIndex, analyzeWord) {
+  if (
+    wordIndex > 0 &&
+    isRuledOutByPreviousWord(match, analyzeWord(typedWords[wordIndex - 1]).word)
+  ) {
+    return false;
+  }
+  const isLastWord = wordIndex === typedWords.length - 1;
+  return (
+    isLastWord ||
+    !needsNextWord ||
+    !isRuledOutByNextWord(match, analyzeWord(typedWords[wordIndex + 1]).word)
+  );
+}
 
 /**
  * Finds the name day of a contact. The first word that is a name wins, unless it may be the
@@ -20,13 +36,11 @@ export function matchContact({ givenName, familyName }, options) {
   for (let wordIndex = 0; wordIndex < typedWords.length; wordIndex++) {
     const analysis = analyzeWord(typedWords[wordIndex]);
     const isName =
-      analysis.match !== null &&
-      ((wordIndex === 0 && analysis.isNameWhenFirst) ||
-        isNameInContext(analysis.match, typedWords, wordIndex));
+      analysis.match !== null && fitsContext(analysis, typedWords, wordIndex, analyzeWord);
     if (isName && !analysis.mayBeSurname) {
       return analysis.result;
     }
-    if (result !== NO_MATCH || analysis.isStopWord) {
+    if (result !== NO_MATCH || analysis.word.role === WORD_ROLES.stop) {
       break;
     }
     if (isName) {

@@ -1,29 +1,22 @@
 import { memoizeByWord } from "../../../../shared/lib/text/memoizeByWord";
+import { dependsOnNextWord } from "./context";
 import { createMatchResult } from "./createMatchResult";
-import { dependsOnLaterWords } from "./context";
 import { findName } from "./findName";
 import { parseWord } from "./parseWord";
-import { isAlsoSurname, isSurnameOnly } from "./surnames";
-import { WORD_ROLES } from "./wordRoles";
-
-const SKIPPED_WORD = { match: null, isStopWord: false };
-const STOP_WORD = { match: null, isStopWord: true };
+import { isAlsoSurname } from "./surnames";
 
 function analyzeWord(typedWord, englishNamesEnabled) {
-  if (isSurnameOnly(typedWord)) {
-    return SKIPPED_WORD;
-  }
   const word = parseWord(typedWord);
   const match = word.role === null ? findName(word, englishNamesEnabled) : null;
   if (match === null) {
-    return word.role === WORD_ROLES.stop ? STOP_WORD : SKIPPED_WORD;
+    return { word, match };
   }
   return {
+    word,
     match,
-    isStopWord: false,
     result: createMatchResult(match),
     mayBeSurname: match.isTentative || isAlsoSurname(match.entries[0]),
-    isNameWhenFirst: !dependsOnLaterWords(match),
+    needsNextWord: dependsOnNextWord(match),
   };
 }
 

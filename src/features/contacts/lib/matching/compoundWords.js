@@ -1,5 +1,4 @@
-import { getNameIndex } from "../../../calendar/lib/nameIndex";
-import { isPopularName } from "./popularNames";
+import { findPopularName } from "./popularNames";
 
 const MIN_NAME_LENGTH = 5;
 // Nearly every double name that is written as one word begins with Μαρία or Άννα.
@@ -7,10 +6,6 @@ const DOUBLE_NAME_PATTERN = /^(MARIA|ANA)(.{5,})$/;
 // Other final letters make foreign words and names: "stellar", "Marian", «Μαρίας».
 const TRAILING_INITIAL_PATTERN = /[AIS][DFGHKMPTVZ]$/;
 const LEADING_INITIAL_PATTERN = /^[A-ZΑ-Ω][A-ZΆ-Ω][a-zά-ώ]{3}/;
-
-function findPopularName(phoneticKey) {
-  return getNameIndex().entriesByPhoneticKey.get(phoneticKey)?.find(isPopularName);
-}
 
 /** Returns the entry of the first name in «Μαριαχριστίνα». */
 export function findDoubleName(word) {

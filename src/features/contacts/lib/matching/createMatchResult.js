@@ -1,35 +1,45 @@
+import { isRareName } from "../../../calendar/lib/nameIndex";
 import usualMeanings from "../../data/usualMeanings.json";
 
 // A lead of this size decides «Ντίνα» for Κωνσταντίνα over Βαλεντίνα, and leaves «Χάρης» open.
 const DOMINANT_POPULARITY_LEAD = 30;
 
-function isRival(bestNameDay, nameDay) {
+/** A nickname that is far down in a group's variants is seldom used for that group. */
+function getLikelihood(entry) {
+  return entry.nameDay.popularity - entry.variantIndex;
+}
+
+function isRival(bestEntry, entry) {
   return (
-    nameDay.feastId !== bestNameDay.feastId &&
-    bestNameDay.popularity - nameDay.popularity < DOMINANT_POPULARITY_LEAD
+    entry.nameDay.feastId !== bestEntry.nameDay.feastId &&
+    isRareName(entry) === isRareName(bestEntry) &&
+    bestEntry.nameDay.popularity - entry.nameDay.popularity < DOMINANT_POPULARITY_LEAD
   );
 }
 
-function findDominantEntry(entries) {
+/** Returns the meanings of one word, best first, and whether the best one dominates. */
+function rankMeanings(entries) {
+  if (entries.length === 1) {
+    return { bestEntry: entries[0], isDominant: true, candidateIds: [entries[0].nameDay.id] };
+  }
+  const rankedEntries = [...entries].sort(
+    (first, second) => getLikelihood(second) - getLikelihood(first),
+  );
   const usualEntry = entries.find((entry) =>
     entry.nameDay.names.includes(usualMeanings[entry.name]),
   );
-  const hasRival = entries.some((entry) => isRival(entries[0].nameDay, entry.nameDay));
-  return usualEntry ?? (hasRival ? undefined : entries[0]);
+  const bestEntry = usualEntry ?? rankedEntries[0];
+  return {
+    bestEntry,
+    isDominant: bestEntry === usualEntry || !entries.some((entry) => isRival(bestEntry, entry)),
+    candidateIds: [...new Set([bestEntry, ...rankedEntries].map((entry) => entry.nameDay.id))],
+  };
 }
 
-/** Chooses among the meanings of one word. `entries` has the most popular group first. */
 export function createMatchResult({ word, entries }) {
-  const dominantEntry = entries.length === 1 ? entries[0] : findDominantEntry(entries);
-  const bestEntry = dominantEntry ?? entries[0];
-  const candidateIds = [bestEntry.nameDay.id];
-  for (const { nameDay } of entries) {
-    if (!candidateIds.includes(nameDay.id)) {
-      candidateIds.push(nameDay.id);
-    }
-  }
+  const { bestEntry, isDominant, candidateIds } = rankMeanings(entries);
   return {
-    nameDayId: dominantEntry?.nameDay.id ?? null,
+    nameDayId: isDominant ? bestEntry.nameDay.id : null,
     matchedName: bestEntry.name,
     typedName: word.typed,
     candidateIds,

@@ -4,10 +4,8 @@ import { createFormLookup } from "./createFormLookup";
 import { listDiminutives } from "./diminutives";
 import { listVocatives } from "./grammaticalCases";
 import { listMisspellings } from "./misspellings";
-import { isDifferentGreekWord } from "./phoneticSpellings";
-
-// «Δημητράκι» is a diminutive and «Δημητράκη» is a surname.
-const SURNAME_SPELLING_PATTERN = /(?:ακη|akh)$/;
+import { isDifferentWord } from "./phoneticSpellings";
+import { isFeminineSurname } from "./surnames";
 
 // These forms keep the stress of the name.
 const findBySimilarForm = createFormLookup((entry) =>
@@ -20,11 +18,11 @@ const findByChangedEnding = createFormLookup((entry) =>
 /** Returns the entry of the popular name that `word` is an unlisted form of, or undefined. */
 export function findDerivedName(word) {
   const similarEntry = findBySimilarForm(word);
-  if (similarEntry !== undefined && !isDifferentGreekWord(word, similarEntry)) {
+  if (similarEntry !== undefined && !isDifferentWord(word, similarEntry)) {
     return similarEntry;
   }
   const baseEntry = findByChangedEnding(word);
-  if (baseEntry !== undefined && !SURNAME_SPELLING_PATTERN.test(word.spelling)) {
+  if (baseEntry !== undefined && !isFeminineSurname(word)) {
     return baseEntry;
   }
   return findDoubleName(word) ?? findNameWithInitial(word);

@@ -4,6 +4,7 @@ import diminutiveSuffixes from "../../data/diminutiveSuffixes.json";
 
 const NAME_ENDING_PATTERN = /I?[AIO]S?$/;
 const MIN_STEM_LENGTH = 3;
+const MIN_MALE_POPULARITY = 85;
 
 const getSuffixKey = (suffix) => getPhoneticKey(normalizeText(suffix));
 const SUFFIX_KEYS_BY_GENDER = {
@@ -13,8 +14,8 @@ const SUFFIX_KEYS_BY_GENDER = {
 
 /** Returns the phonetic keys of the diminutives of an everyday name. */
 export function listDiminutives({ phoneticKey, variantIndex, nameDay }) {
-  // The same suffixes turn a formal name into a surname: Θεοδωράκης.
-  if (variantIndex > 0) {
+  // The same suffixes make surnames of formal and less popular men's names: Θεοδωράκης, Μαρκάκης.
+  if (variantIndex > 0 || (nameDay.gender === "male" && nameDay.popularity < MIN_MALE_POPULARITY)) {
     return [];
   }
   const stem = phoneticKey.replace(NAME_ENDING_PATTERN, "");

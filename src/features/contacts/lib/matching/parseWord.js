@@ -1,7 +1,8 @@
 import { normalizeText } from "../../../../shared/lib/text/normalizeText";
 import { listPhoneticKeys } from "../../../../shared/lib/text/phoneticKeys";
 import { listLookAlikeReadings, mayHaveLookAlikes } from "./lookAlikes";
-import { findWordRole } from "./wordRoles";
+import { isSurnameOnly } from "./surnames";
+import { findWordRole, WORD_ROLES } from "./wordRoles";
 
 function createWord(typed, spelling, phoneticKeys) {
   return { typed, spelling, phoneticKeys, role: findWordRole(typed, spelling, phoneticKeys) };
@@ -9,6 +10,10 @@ function createWord(typed, spelling, phoneticKeys) {
 
 /** Returns `{ typed, spelling, phoneticKeys, role }`. Only a word with no role can be a name. */
 export function parseWord(typedWord) {
+  // Surnames seldom repeat, so skipping their keys saves most of the time that a cache cannot.
+  if (isSurnameOnly(typedWord)) {
+    return { typed: typedWord, spelling: "", phoneticKeys: [], role: WORD_ROLES.ordinary };
+  }
   if (mayHaveLookAlikes(typedWord)) {
     const spellings = listLookAlikeReadings(typedWord).map(normalizeText);
     return createWord(typedWord, spellings[0], [...new Set(spellings.flatMap(listPhoneticKeys))]);

@@ -8,38 +8,38 @@ const MIN_DISTINCTIVE_KEY_LENGTH = 7;
 // Verbs and plurals end like this («δώσεις», «ξένοι»), and misspelled names do not.
 const GREEK_INFLECTION_PATTERN = /(?:ει|οι|εισ|ωσ)$/;
 const ENGLISH_ENDING_PATTERN = /(?:[^o]y|ee)$/;
+const U_LETTER_PATTERN = /[υθ]/;
 
 function isDistinctive(entry) {
   return entry.phoneticKey.length >= MIN_DISTINCTIVE_KEY_LENGTH;
 }
 
-function isGreekMisspelling(word, entry) {
-  return (
-    !isRareName(entry) &&
-    (isMainName(entry) || isDistinctive(entry)) &&
-    !isDifferentGreekWord(word, entry)
-  );
+/** Tells whether the letters of `word` show that it only sounds like the name of `entry`. */
+export function isDifferentWord(word, entry) {
+  if (hasGreekLetters(word.spelling)) {
+    return (
+      GREEK_INFLECTION_PATTERN.test(word.spelling) || isStressedDifferently(word.typed, entry.name)
+    );
+  }
+  // Greeklish has a "u" only for «υ» or «θ», so "Luna" is not Λίνα.
+  return word.spelling.includes("u") && !U_LETTER_PATTERN.test(entry.spelling);
 }
 
-function isLatinSpelling(word, entry) {
-  if (isPopularName(entry) || isDistinctive(entry)) {
+function allowsLooseSpelling(word, entry) {
+  if (isPopularName(entry)) {
     return true;
   }
-  const needsExactSpelling = isRareName(entry) || ENGLISH_ENDING_PATTERN.test(word.spelling);
-  return !needsExactSpelling || word.spelling === transliterateToLatin(entry.spelling);
+  if (hasGreekLetters(word.spelling)) {
+    return isMainName(entry) || (isDistinctive(entry) && !isRareName(entry));
+  }
+  const looksEnglish = ENGLISH_ENDING_PATTERN.test(word.spelling) && !entry.spelling.endsWith("υ");
+  return isDistinctive(entry) || !(isRareName(entry) || looksEnglish);
 }
 
 function isSpellingOf(word, entry) {
-  return hasGreekLetters(word.spelling)
-    ? isGreekMisspelling(word, entry)
-    : isLatinSpelling(word, entry);
-}
-
-/** Tells whether the accent or the ending of `word` shows that it is not the name of `entry`. */
-export function isDifferentGreekWord(word, entry) {
-  return (
-    GREEK_INFLECTION_PATTERN.test(word.spelling) || isStressedDifferently(word.typed, entry.name)
-  );
+  return allowsLooseSpelling(word, entry)
+    ? !isDifferentWord(word, entry)
+    : word.spelling === transliterateToLatin(entry.spelling);
 }
 
 /** Returns the entries of the names that sound like `word` and may be spelled so, or undefined. */

@@ -14,3 +14,7 @@ export function listPopularNames() {
   popularNames ??= getNameIndex().entries.filter(isPopularName);
   return popularNames;
 }
+
+export function findPopularName(phoneticKey) {
+  return getNameIndex().entriesByPhoneticKey.get(phoneticKey)?.find(isPopularName);
+}

@@ -14,25 +14,30 @@ import { hasStress, isStressedDifferently } from "./stress";
 export const WORD_ROLES = {
   /** «κύριε»: the name after it may be in the vocative. */
   title: "title",
-  /** «μαμά»: a genitive on either side of it names somebody else. */
-  relation: "relation",
+  /** «μαμά»: a genitive beside it, or a man's name after it, names somebody else. */
+  femaleRelation: "femaleRelation",
+  maleRelation: "maleRelation",
+  /** «του»: the next word names somebody else. */
+  possessive: "possessive",
   /** «δασκάλα», «σπίτι»: a genitive after it names somebody else. */
   description: "description",
   /** "travel": a tentative name beside it is the name of a business. */
   business: "business",
   /** «άγιος», "hotel": no later word is the contact's own first name. */
   stop: "stop",
-  /** «πίτσα»: spelled like a name, but seldom meant as one. */
+  /** «Πάτρα», Γεωργίου: not meant as a first name, and says nothing of the words around it. */
   ordinary: "ordinary",
 };
 
-const WORD_LIST_BY_ROLE = {
-  [WORD_ROLES.ordinary]: ordinaryWords,
-  [WORD_ROLES.business]: businessWords,
-  [WORD_ROLES.description]: descriptionWords,
-  [WORD_ROLES.relation]: relationWords,
-  [WORD_ROLES.title]: titleWords,
-  [WORD_ROLES.stop]: stopWords,
+const WORDS_BY_ROLE = {
+  [WORD_ROLES.ordinary]: Object.values(ordinaryWords).flat(),
+  [WORD_ROLES.business]: Object.values(businessWords).flat(),
+  [WORD_ROLES.description]: Object.values(descriptionWords).flat(),
+  [WORD_ROLES.femaleRelation]: relationWords.female,
+  [WORD_ROLES.maleRelation]: relationWords.male,
+  [WORD_ROLES.possessive]: relationWords.possessive,
+  [WORD_ROLES.title]: Object.values(titleWords).flat(),
+  [WORD_ROLES.stop]: Object.values(stopWords).flat(),
 };
 
 let roleIndex = null;
@@ -41,8 +46,8 @@ let roleIndex = null;
 function buildRoleIndex() {
   const roleByPhoneticKey = new Map();
   const roleBySpelling = new Map();
-  for (const [role, wordList] of Object.entries(WORD_LIST_BY_ROLE)) {
-    for (const spelling of Object.values(wordList).flat().map(normalizeText)) {
+  for (const [role, words] of Object.entries(WORDS_BY_ROLE)) {
+    for (const spelling of words.map(normalizeText)) {
       if (hasGreekLetters(spelling)) {
         roleByPhoneticKey.set(getPhoneticKey(spelling), role);
       } else {
