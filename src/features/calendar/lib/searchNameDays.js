@@ -50,8 +50,12 @@ function listEnglishPrefixMatches(word) {
 function listPrefixMatches(word) {
   filterEntries ??= createTextFilter(getNameIndex().entries, (entry) => entry.spelling);
   const matches = sortByPopularity(filterEntries(word).concat(listEnglishPrefixMatches(word)));
+  // «μπ» lists Μπάμπης before Μπίλης, a minor variant of a more popular name.
+  const mainMatches = matches.filter(isMainName);
   // «ε» lists Ελένη before Αικατερίνη, which only sounds as if it began so.
-  return matches.filter((entry) => entry.spelling.startsWith(word)).concat(matches);
+  return mainMatches
+    .filter((entry) => entry.spelling.startsWith(word))
+    .concat(mainMatches, matches);
 }
 
 /**
@@ -76,15 +80,17 @@ function listFeastNameDays() {
   return [...groupBy(nameDays, (nameDay) => nameDay.feastId).values()].map(([nameDay]) => nameDay);
 }
 
+/** English titles say "St" and "Sts", and a query may spell them out. */
+function getFeastText({ saint, saintEn }) {
+  return `${saint} ${saintEn.replace(/\bSts?\b/, "$& Saints")}`;
+}
+
 /** Returns one NameDay for each feast whose Greek or English title has every word of `query`. */
 export function searchFeasts(query) {
   if (listQueryWords(query).length === 0) {
     return [];
   }
-  filterFeasts ??= createTextFilter(
-    listFeastNameDays(),
-    (nameDay) => `${nameDay.saint} ${nameDay.saintEn}`,
-  );
+  filterFeasts ??= createTextFilter(listFeastNameDays(), getFeastText);
   return filterFeasts(query).slice(0, MAX_RESULT_COUNT);
 }
 

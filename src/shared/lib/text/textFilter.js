@@ -5,6 +5,9 @@ import { listPhoneticKeys } from "./phoneticKeys";
 import { transliterateToLatin } from "./transliterate";
 
 const MAX_QUERY_LENGTH = 100;
+// Four letters decide the first two characters of every term: «ντου» is DO, then U.
+const WORD_START_LENGTH = 4;
+const TERM_START_LENGTH = 2;
 // Digits and the letters of every alphabet. The gaps are punctuation, symbols and emoji.
 const WORD_PATTERN = /[0-9a-zß-\u0373\u0388-\u1ffc\u3040-\ud7ff]+/g;
 
@@ -26,34 +29,39 @@ function listTextTerms(word) {
   return listQueryTerms(word).concat(transliterateToLatin(word));
 }
 
-function joinInitials(terms) {
-  return terms.map((term) => term[0]).join("");
-}
-
 const joinTerms = memoizeByWord((word) => ` ${listTextTerms(word).join(" ")}`);
-const joinInitialsOfPrefix = memoizeByWord((prefix) => joinInitials(listTextTerms(prefix)));
 
-/** `initials` has the first character of each term. `terms` waits for a query that shares one. */
+/**
+ * `startTerms` covers only the start of each word, which many words share. It is a cheap first
+ * test, so that the full `terms` are computed only for the rows that pass it.
+ */
 function createRow(item, text) {
   const words = splitIntoNormalizedWords(text);
-  const initials = words.reduce(
-    (joined, word) => joined + joinInitialsOfPrefix(word.slice(0, 2)),
+  const startTerms = words.reduce(
+    (terms, word) => terms + joinTerms(word.slice(0, WORD_START_LENGTH)),
     "",
   );
-  return { item, words, initials, terms: null };
+  return { item, words, startTerms, terms: null };
+}
+
+/** Terms have only letters and digits, so they need no escaping. */
+function createPrefixPattern(terms) {
+  return new RegExp(` (?:${[...new Set(terms)].join("|")})`);
 }
 
 function filterRows(rows, queryWord) {
-  // Terms have only letters and digits, so they need no escaping.
   const queryTerms = listQueryTerms(queryWord);
-  const initialPattern = new RegExp(`[${joinInitials(queryTerms)}]`);
-  const prefixPattern = new RegExp(` (?:${queryTerms.join("|")})`);
-  return rows.filter((row) => {
-    if (!initialPattern.test(row.initials)) {
-      return false;
-    }
+  const startPattern = createPrefixPattern(
+    queryTerms.map((term) => term.slice(0, TERM_START_LENGTH)),
+  );
+  const candidateRows = rows.filter((row) => startPattern.test(row.startTerms));
+  if (queryTerms.every((term) => term.length <= TERM_START_LENGTH)) {
+    return candidateRows;
+  }
+  const pattern = createPrefixPattern(queryTerms);
+  return candidateRows.filter((row) => {
     row.terms ??= row.words.map(joinTerms).join("");
-    return prefixPattern.test(row.terms);
+    return pattern.test(row.terms);
   });
 }
 

@@ -20,7 +20,8 @@ function findContractedName(contractionKey) {
     ),
     (entry) => getOuterSounds(entry.phoneticKey),
   );
-  const [startKey, endKey] = contractionKey.split("/");
+  // The «γ» of «Ευαγ/λος» is half of «γγ», which has another sound.
+  const [startKey, endKey] = contractionKey.split(/G?\//);
   return entriesByOuterSounds
     .get(getOuterSounds(contractionKey))
     ?.find(

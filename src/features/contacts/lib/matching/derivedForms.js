@@ -4,6 +4,7 @@ import { createFormLookup } from "./createFormLookup";
 import { listDiminutives } from "./diminutives";
 import { listVocatives } from "./grammaticalCases";
 import { listMisspellings } from "./misspellings";
+import { isInitials } from "./parseWord";
 import { isDifferentWord } from "./phoneticSpellings";
 import { isFeminineSurname } from "./surnames";
 
@@ -17,6 +18,9 @@ const findByChangedEnding = createFormLookup((entry) =>
 
 /** Returns the entry of the popular name that `word` is an unlisted form of, or undefined. */
 export function findDerivedName(word) {
+  if (isInitials(word)) {
+    return undefined;
+  }
   const similarEntry = findBySimilarForm(word);
   if (similarEntry !== undefined && !isDifferentWord(word, similarEntry)) {
     return similarEntry;

@@ -4,6 +4,8 @@ import { listLookAlikeReadings, mayHaveLookAlikes } from "./lookAlikes";
 import { isSurnameOnly } from "./surnames";
 import { findWordRole, WORD_ROLES } from "./wordRoles";
 
+const MAX_INITIALS_LENGTH = 2;
+
 function createWord(typed, spelling, phoneticKeys) {
   return { typed, spelling, phoneticKeys, role: findWordRole(typed, spelling, phoneticKeys) };
 }
@@ -20,4 +22,8 @@ export function parseWord(typedWord) {
   }
   const spelling = normalizeText(typedWord);
   return createWord(typedWord, spelling, listPhoneticKeys(spelling));
+}
+
+export function isInitials(word) {
+  return word.typed.length <= MAX_INITIALS_LENGTH;
 }
