@@ -4,9 +4,11 @@ import { registerRootComponent } from "expo";
 import * as SplashScreen from "expo-splash-screen";
 
 import App from "./src/app/App";
+import { reportUncaughtErrors } from "./src/services/crashReporter/reportUncaughtErrors";
 import { createDeviceServices } from "./src/services/createDeviceServices";
 
 const services = createDeviceServices();
 
+reportUncaughtErrors(services.crashReporter);
 SplashScreen.preventAutoHideAsync();
 registerRootComponent(() => <App services={services} />);

@@ -7,13 +7,14 @@ import LocalDayProvider from "../shared/providers/LocalDayProvider";
 import ServicesProvider from "../shared/providers/ServicesProvider";
 import AppearanceProvider from "./components/AppearanceProvider";
 import AppShell from "./components/AppShell";
+import CrashReporterSync from "./components/CrashReporterSync";
 import ErrorBoundary from "./components/ErrorBoundary";
 import { createQueryClient } from "./createQueryClient";
 import { useRefetchOnForeground } from "./hooks/useRefetchOnForeground";
 
 /** @prop {object} services The result of `createDeviceServices`, or an object of the same shape. */
 export default function App({ services }) {
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() => createQueryClient(services.crashReporter));
   useRefetchOnForeground();
 
   return (
@@ -21,8 +22,9 @@ export default function App({ services }) {
       <SafeAreaProvider>
         <ServicesProvider services={services}>
           <QueryClientProvider client={queryClient}>
+            <CrashReporterSync />
             <AppearanceProvider>
-              <ErrorBoundary>
+              <ErrorBoundary onError={services.crashReporter.report}>
                 <LocalDayProvider>
                   <AppShell />
                 </LocalDayProvider>

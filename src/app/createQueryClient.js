@@ -1,12 +1,14 @@
-import { MutationCache, QueryClient } from "@tanstack/react-query";
+import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 
 import { showToast } from "../shared/stores/toastStore";
 
-/** A failed mutation shows its `meta.errorMessage` as a toast. */
-export function createQueryClient() {
+/** Every failure goes to `crashReporter`. A failed mutation also shows its `meta.errorMessage`. */
+export function createQueryClient(crashReporter) {
   return new QueryClient({
+    queryCache: new QueryCache({ onError: (error) => crashReporter.report(error) }),
     mutationCache: new MutationCache({
-      onError(_error, _variables, _context, mutation) {
+      onError(error, _variables, _context, mutation) {
+        crashReporter.report(error);
         if (mutation.meta?.errorMessage) {
           showToast(mutation.meta.errorMessage);
         }

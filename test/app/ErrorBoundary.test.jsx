@@ -22,3 +22,8 @@ test("renders the app again on retry", async () => {
   await pressButton("Try again");
   expect(screen.getByRole("tab", { name: "Today" })).toBeOnTheScreen();
 });
+
+test("reports the error", async () => {
+  const { crashReporter } = await launchWithRenderError();
+  expect(crashReporter.getReportedErrors().map(({ name }) => name)).toEqual(["RangeError"]);
+});

@@ -1,6 +1,7 @@
 import { addFailureControl } from "./failureControl";
 import { createFakeClock } from "./fakeClock";
 import { createFakeContacts } from "./fakeContacts";
+import { createFakeCrashReporter } from "./fakeCrashReporter";
 import { createFakeLinking } from "./fakeLinking";
 import { createFakeLocation } from "./fakeLocation";
 import { createFakeSharing } from "./fakeSharing";
@@ -22,15 +23,17 @@ const DEFAULT_OPTIONS = {
 export function createFakeServices(overrides) {
   const options = { ...DEFAULT_OPTIONS, ...overrides };
   const clock = createFakeClock(options);
+  const storage = addFailureControl(createFakeStorage(options));
   const services = {
     clock,
     contacts: addFailureControl(createFakeContacts(options)),
+    crashReporter: createFakeCrashReporter({ storage, clock }),
     haptics: { playConfirmation: async () => {} },
     linking: addFailureControl(createFakeLinking(options)),
     locale: { listLanguageCodes: () => [options.language] },
     location: addFailureControl(createFakeLocation(options)),
     sharing: addFailureControl(createFakeSharing(options)),
-    storage: addFailureControl(createFakeStorage(options)),
+    storage,
   };
   options.failingServices.forEach((name) => services[name].startFailing());
   return services;

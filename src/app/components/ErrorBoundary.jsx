@@ -9,6 +9,10 @@ export default class ErrorBoundary extends Component {
     return { hasError: true };
   }
 
+  componentDidCatch(error) {
+    this.props.onError(error);
+  }
+
   render() {
     if (this.state.hasError) {
       return <ErrorScreen onRetry={() => this.setState({ hasError: false })} />;

@@ -1,1 +1,4 @@
-export default {};
+import AboutScreen from "./screens/AboutScreen";
+import CrashLogScreen from "./screens/CrashLogScreen";
+
+export default { About: AboutScreen, CrashLog: CrashLogScreen };

@@ -11,4 +11,5 @@ export const DEFAULT_SETTINGS = {
   lon: 23.73,
   cityName: "Athens",
   cityTimeZone: "Europe/Athens",
+  crashReports: false,
 };
