@@ -3,7 +3,11 @@ import { createSampleBirthdayEntries } from "./samples/sampleBirthdays";
 import { createBusyDayContacts, createSampleContacts } from "./samples/sampleContacts";
 
 function createPermissionOptions(status) {
-  return { contactsPermission: status, locationPermission: status };
+  return {
+    contactsPermission: status,
+    locationPermission: status,
+    notificationsPermission: status,
+  };
 }
 
 function createSampleOptions(date) {
@@ -20,7 +24,15 @@ export const SCENARIOS = {
   denied: (date) => ({ ...createSampleOptions(date), ...createPermissionOptions("blocked") }),
   failing: (date) => ({
     ...createSampleOptions(date),
-    failingServices: ["contacts", "linking", "location", "sharing"],
+    failingServices: [
+      "contacts",
+      "files",
+      "linking",
+      "location",
+      "notifications",
+      "sharing",
+      "widgets",
+    ],
   }),
   empty: () => ({}),
   busy: (date) => ({ contacts: createBusyDayContacts(date, 40) }),

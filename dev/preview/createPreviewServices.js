@@ -3,7 +3,7 @@ import { createFakeServices } from "../../test/fakes/createFakeServices";
 import { SCENARIOS } from "../scenarios";
 import { recordActivity } from "./activityStore";
 
-const SERVICES_WITH_PERMISSION = ["contacts", "location"];
+const SERVICES_WITH_PERMISSION = ["contacts", "location", "notifications"];
 
 /** Keeps a scenario's storage and permissions across reloads. */
 function createSavedOptions(scenarioName) {

@@ -1,11 +1,14 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import astronomyRoutes from "../../features/astronomy/routes";
+import backupRoutes from "../../features/backup/routes";
 import birthdaysRoutes from "../../features/birthdays/routes";
 import contactsRoutes from "../../features/contacts/routes";
 import greetingsRoutes from "../../features/greetings/routes";
+import remindersRoutes from "../../features/reminders/routes";
 import searchRoutes from "../../features/search/routes";
 import settingsRoutes from "../../features/settings/routes";
+import widgetRoutes from "../../features/widget/routes";
 import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
@@ -13,11 +16,14 @@ const Stack = createNativeStackNavigator();
 const SCREENS = {
   Tabs: TabNavigator,
   ...astronomyRoutes,
+  ...backupRoutes,
   ...birthdaysRoutes,
   ...contactsRoutes,
   ...greetingsRoutes,
+  ...remindersRoutes,
   ...searchRoutes,
   ...settingsRoutes,
+  ...widgetRoutes,
 };
 
 export default function StackNavigator() {

@@ -11,5 +11,12 @@ export const DEFAULT_SETTINGS = {
   lon: 23.73,
   cityName: "Athens",
   cityTimeZone: "Europe/Athens",
+  reminderEnabled: true,
+  reminderTime: "08:00",
+  daysAhead: 0,
+  dailyNamesEnabled: false,
+  reminderCardDismissed: false,
+  widgetStyle: "A",
+  lastExportAt: null,
   crashReports: false,
 };
