@@ -5,6 +5,7 @@ import {
   getPermissionsAsync,
   requestPermissionsAsync,
 } from "expo-contacts";
+import { Platform } from "react-native";
 
 import { getPermissionStatus } from "../shared/lib/permissions";
 
@@ -36,6 +37,40 @@ function createContact({ id, fullName, givenName, middleName, familyName, phones
   };
 }
 
+/**
+ * Android rejects a whole query for one malformed date. Halving the `range` of a rejected query
+ * isolates that contact, and keeps all the others.
+ */
+async function listAndroidDates(range) {
+  try {
+    return await Contact.getAllDetails([ContactField.DATES], range);
+  } catch (error) {
+    if (!error.message.includes("Invalid date format")) {
+      throw error;
+    }
+    const { offset, limit } = range ?? { offset: 0, limit: await Contact.getCount() };
+    if (limit <= 1) {
+      return [];
+    }
+    const halfLimit = Math.ceil(limit / 2);
+    return [
+      ...(await listAndroidDates({ offset, limit: halfLimit })),
+      ...(await listAndroidDates({ offset: offset + halfLimit, limit: limit - halfLimit })),
+    ];
+  }
+}
+
+/** Android has no birthday field: a birthday is a date with that label. */
+async function listBirthdayDetails() {
+  if (Platform.OS === "ios") {
+    return Contact.getAllDetails([ContactField.BIRTHDAY]);
+  }
+  return (await listAndroidDates()).map(({ id, dates }) => ({
+    id,
+    birthday: dates?.find(({ label, date }) => label === "birthday" && date)?.date,
+  }));
+}
+
 export const contacts = {
   getPermission: async () => getPermissionStatus(await getPermissionsAsync()),
   requestPermission: async () => getPermissionStatus(await requestPermissionsAsync()),
@@ -44,6 +79,23 @@ export const contacts = {
   async listContacts() {
     const contactDetails = await Contact.getAllDetails(CONTACT_FIELDS);
     return contactDetails.map(createContact).filter(({ displayName }) => displayName !== "");
+  },
+
+  /** Resolves to `{ contactId, day, month, year }` for each birthday. `year` may be null. */
+  async listBirthdays() {
+    return (await listBirthdayDetails())
+      .filter(({ birthday }) => birthday)
+      .map(({ id, birthday: { day, month, year } }) => ({
+        contactId: id,
+        day,
+        month,
+        year: year ?? null,
+      }));
+  },
+
+  /** Opens the iOS dialog that extends limited access. Resolves when it closes. */
+  async presentAccessPicker() {
+    await Contact.presentAccessPicker();
   },
 
   /** Needs permission. Returns the function that unsubscribes. */

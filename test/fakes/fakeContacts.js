@@ -21,8 +21,13 @@ export function createContacts(displayNames) {
   return displayNames.map((displayName, index) => createContact(index + 1, displayName));
 }
 
+/**
+ * A contact may have a `birthday` of `{ day, month, year }`, which only `listBirthdays` reports.
+ * `unsharedContacts` join the others when the access picker of limited access is presented.
+ */
 export function createFakeContacts({
   contacts = [],
+  unsharedContacts = [],
   contactsPermission = "granted",
   promptResult,
 }) {
@@ -34,7 +39,20 @@ export function createFakeContacts({
       ...permission.asyncMethods,
       listContacts() {
         permission.assertAccess();
-        return currentContacts.map((contact) => ({ ...contact }));
+        return currentContacts.map(({ birthday, ...contact }) => contact);
+      },
+      listBirthdays() {
+        permission.assertAccess();
+        return currentContacts
+          .filter(({ birthday }) => birthday)
+          .map(({ id, birthday }) => ({ contactId: id, ...birthday, year: birthday.year ?? null }));
+      },
+      presentAccessPicker() {
+        const status = permission.asyncMethods.getPermission();
+        if (status !== "limited") {
+          throw new Error(`permission must be "limited", status is "${status}"`);
+        }
+        currentContacts = [...new Set([...currentContacts, ...unsharedContacts])];
       },
     },
     members: {

@@ -1,13 +1,16 @@
 import { Contact, getPermissionsAsync } from "expo-contacts";
+import { Platform } from "react-native";
 
 import { contacts } from "../../src/services/contacts";
 
 jest.mock("expo-contacts", () => ({
   ContactField: jest.requireActual("../../node_modules/expo-contacts/src/types/Contact.props")
     .ContactField,
-  Contact: { getAllDetails: jest.fn() },
+  Contact: { getAllDetails: jest.fn(), getCount: jest.fn(), presentAccessPicker: jest.fn() },
   getPermissionsAsync: jest.fn(),
 }));
+
+jest.mock("react-native", () => ({ Platform: {} }));
 
 const EMPTY_DETAILS = {
   id: "1",
@@ -60,4 +63,68 @@ test.each([
 ])("reports the permission %j as %s", async (response, expectedStatus) => {
   getPermissionsAsync.mockResolvedValue(response);
   expect(await contacts.getPermission()).toBe(expectedStatus);
+});
+
+test("presents the system's access picker", async () => {
+  await contacts.presentAccessPicker();
+  expect(Contact.presentAccessPicker).toHaveBeenCalledTimes(1);
+});
+
+describe("birthdays on iOS", () => {
+  beforeEach(() => {
+    Platform.OS = "ios";
+    Contact.getAllDetails.mockResolvedValue([
+      { id: "A", birthday: { day: 5, month: 3, year: 1604 } },
+      { id: "B", birthday: { day: 6, month: 12 } },
+      { id: "C", birthday: null },
+    ]);
+  });
+
+  test("reads only the birthday field", async () => {
+    await contacts.listBirthdays();
+    expect(Contact.getAllDetails).toHaveBeenLastCalledWith(["birthday"]);
+  });
+
+  test("lists each birthday with its stored year or null", async () => {
+    expect(await contacts.listBirthdays()).toEqual([
+      { contactId: "A", day: 5, month: 3, year: 1604 },
+      { contactId: "B", day: 6, month: 12, year: null },
+    ]);
+  });
+});
+
+describe("birthdays on Android", () => {
+  const birthday = { label: "birthday", date: { day: 5, month: 3, year: 1990 } };
+
+  beforeEach(() => {
+    Platform.OS = "android";
+  });
+
+  test("takes the date that is labelled as a birthday", async () => {
+    const anniversary = { label: "anniversary", date: { day: 1, month: 1 } };
+    Contact.getAllDetails.mockResolvedValue([
+      { id: "1", dates: [anniversary, birthday] },
+      { id: "2", dates: null },
+    ]);
+    expect(await contacts.listBirthdays()).toEqual([{ contactId: "1", ...birthday.date }]);
+  });
+
+  test("loses only the contact with a malformed date", async () => {
+    const ids = ["1", "2", "malformed", "4", "5"];
+    Contact.getCount.mockResolvedValue(ids.length);
+    Contact.getAllDetails.mockImplementation(async (_fields, range) => {
+      const rangeIds = range ? ids.slice(range.offset, range.offset + range.limit) : ids;
+      if (rangeIds.includes("malformed")) {
+        throw new Error("java.lang.IllegalArgumentException: Invalid date format.");
+      }
+      return rangeIds.map((id) => ({ id, dates: [birthday] }));
+    });
+    const birthdays = await contacts.listBirthdays();
+    expect(birthdays.map(({ contactId }) => contactId)).toEqual(["1", "2", "4", "5"]);
+  });
+
+  test("rejects on any other failure", async () => {
+    Contact.getAllDetails.mockRejectedValue(new Error("Missing READ_CONTACTS permission"));
+    await expect(contacts.listBirthdays()).rejects.toThrow("READ_CONTACTS");
+  });
 });

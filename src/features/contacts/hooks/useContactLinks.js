@@ -1,20 +1,14 @@
-import { hasAccess } from "../../../shared/lib/permissions";
-import { useAutomaticMatchesQuery, useDeviceContactsQuery } from "../queries/contactQueries";
-import { useContactsPermissionQuery } from "../queries/permissionQueries";
+import { isActiveLink } from "../lib/contactLinks";
+import { memoizeLast } from "../lib/memoizeLast";
+import { useAllContactLinks } from "./useAllContactLinks";
 
-const NO_LINKS = [];
+const listActiveLinks = memoizeLast((links) => links.filter(isActiveLink));
 
-/** Returns the links between contacts and name days. Without permission there are none. */
+/**
+ * Returns the links of the contacts who have a feast and are not ignored, sorted by name.
+ * Without permission there are none. Until the contacts are read they come from storage.
+ */
 export function useContactLinks() {
-  const permissionQuery = useContactsPermissionQuery();
-  const contactsQuery = useDeviceContactsQuery();
-  const { data: matches } = useAutomaticMatchesQuery();
-
-  const isPermitted = hasAccess(permissionQuery.data);
-  const isError = permissionQuery.isError || (isPermitted && contactsQuery.isError);
-  return {
-    contactLinks: (isPermitted && matches) || NO_LINKS,
-    isLoading: permissionQuery.isPending || (isPermitted && !matches && !isError),
-    isError,
-  };
+  const { links, isLoading, isError } = useAllContactLinks();
+  return { contactLinks: listActiveLinks(links), isLoading, isError };
 }

@@ -4,10 +4,14 @@ import { useEffect } from "react";
 import { hasAccess } from "../../../shared/lib/permissions";
 import { useServices } from "../../../shared/providers/ServicesProvider";
 import { useSettings } from "../../../shared/settings/settingsQueries";
-import { matchContacts, writeAutomaticMatches } from "../lib/automaticMatches";
+import { bindRecords } from "../lib/linkRecords";
+import { storedContactLinks } from "../lib/linkStorage";
+import { writeCachedLinks } from "../lib/matchCache";
 import { contactKeys } from "../queries/contactKeys";
-import { useDeviceContactsQuery } from "../queries/contactQueries";
+import { useAddressBookQuery } from "../queries/contactQueries";
+import { useLinkRecordsQuery } from "../queries/linkQueries";
 import { useContactsPermissionQuery } from "../queries/permissionQueries";
+import { useAddressBook } from "./useAddressBook";
 
 /** An account sync sends a burst of change events. */
 const CHANGE_DEBOUNCE_MS = 1000;
@@ -23,7 +27,7 @@ function useRefetchOnContactsChange() {
     }
     let timer;
     const refetchContacts = () =>
-      queryClient.invalidateQueries({ queryKey: contactKeys.deviceContacts });
+      queryClient.invalidateQueries({ queryKey: contactKeys.addressBook });
     const unsubscribe = contacts.subscribeToChanges(() => {
       clearTimeout(timer);
       timer = setTimeout(refetchContacts, CHANGE_DEBOUNCE_MS);
@@ -35,22 +39,53 @@ function useRefetchOnContactsChange() {
   }, [canSubscribe, contacts, queryClient]);
 }
 
-/** Keeps the automatic matches in step with the phone's contacts. */
-export function useContactsSync() {
-  const { storage } = useServices();
-  const queryClient = useQueryClient();
+function useRefetchOnSettingChange(addressBook) {
   const { englishNamesEnabled } = useSettings();
-  const { data: deviceContacts } = useDeviceContactsQuery();
-  const { mutate: storeMatches } = useMutation({
-    mutationFn: (matches) => writeAutomaticMatches(storage, matches),
-  });
-  useRefetchOnContactsChange();
+  const { refetch } = useAddressBookQuery();
 
   useEffect(() => {
-    if (deviceContacts) {
-      const matches = matchContacts(deviceContacts, { englishNamesEnabled });
-      queryClient.setQueryData(contactKeys.automaticMatches, matches);
-      storeMatches(matches);
+    if (addressBook && addressBook.englishNamesEnabled !== englishNamesEnabled) {
+      refetch();
     }
-  }, [deviceContacts, englishNamesEnabled, queryClient, storeMatches]);
+  }, [addressBook, englishNamesEnabled, refetch]);
+}
+
+function useMatchCacheSync(addressBook) {
+  const { storage } = useServices();
+  const { mutate: storeLinks } = useMutation({
+    mutationFn: (automaticLinks) => writeCachedLinks(storage, automaticLinks),
+  });
+
+  useEffect(() => {
+    if (addressBook) {
+      storeLinks(addressBook.automaticLinks);
+    }
+  }, [addressBook, storeLinks]);
+}
+
+/** Stores each new id, name or number, so that a link also survives the next change. */
+function useRecordBindingSync(addressBook) {
+  const { storage } = useServices();
+  const queryClient = useQueryClient();
+  const { data: records } = useLinkRecordsQuery();
+  const { mutate: storeBindings } = useMutation({
+    mutationFn: (contacts) =>
+      storedContactLinks.update(storage, (storedRecords) => bindRecords(storedRecords, contacts)),
+    onSuccess: (boundRecords) => queryClient.setQueryData(contactKeys.linkRecords, boundRecords),
+  });
+
+  useEffect(() => {
+    if (addressBook && records && bindRecords(records, addressBook.contacts) !== records) {
+      storeBindings(addressBook.contacts);
+    }
+  }, [addressBook, records, storeBindings]);
+}
+
+/** Keeps the address book, the match cache and the stored links in step with the phone. */
+export function useContactsSync() {
+  const { addressBook } = useAddressBook();
+  useRefetchOnContactsChange();
+  useRefetchOnSettingChange(addressBook);
+  useMatchCacheSync(addressBook);
+  useRecordBindingSync(addressBook);
 }

@@ -1,6 +1,7 @@
 export const contactKeys = {
   all: ["contacts"],
   permission: ["contacts", "permission"],
-  deviceContacts: ["contacts", "deviceContacts"],
-  automaticMatches: ["contacts", "automaticMatches"],
+  addressBook: ["contacts", "addressBook"],
+  cachedLinks: ["contacts", "cachedLinks"],
+  linkRecords: ["contacts", "linkRecords"],
 };

@@ -19,3 +19,15 @@ export function useRequestContactsPermissionMutation() {
     meta: { errorMessage: strings.contacts.readFailed },
   });
 }
+
+/** Lets the user extend limited access (iOS) to more contacts. */
+export function usePresentAccessPickerMutation() {
+  const { contacts } = useServices();
+  const { strings } = useI18n();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => contacts.presentAccessPicker(),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: contactKeys.all }),
+    meta: { errorMessage: strings.common.systemSettingsFailed },
+  });
+}

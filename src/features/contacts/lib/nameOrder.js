@@ -1,0 +1,40 @@
+/** Names are ordered by their Latin spelling, which puts «Γιώργος» beside "Giorgos". */
+import { memoizeByWord } from "../../../shared/lib/text/memoizeByWord";
+import { normalizeText } from "../../../shared/lib/text/normalizeText";
+import { transliterateToLatin } from "../../../shared/lib/text/transliterate";
+import { mapInChunks } from "./chunks";
+
+const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
+
+const transliterateWord = memoizeByWord(transliterateToLatin);
+
+function getSortKey({ displayName }) {
+  const words = normalizeText(displayName).match(WORD_PATTERN) ?? [];
+  return words.map(transliterateWord).join(" ");
+}
+
+function compareSortKeys(first, second) {
+  return first.sortKey < second.sortKey ? -1 : Number(first.sortKey > second.sortKey);
+}
+
+/** Resolves to `items` in the order of their `displayName`. */
+export async function sortByName(items) {
+  const rows = await mapInChunks(items, (item) => ({ item, sortKey: getSortKey(item) }));
+  return rows.sort(compareSortKeys).map(({ item }) => item);
+}
+
+/** Adds `item` to `sortedItems` in place. A binary search computes only a few sort keys. */
+export function insertByName(sortedItems, item) {
+  const sortKey = getSortKey(item);
+  let startIndex = 0;
+  let endIndex = sortedItems.length;
+  while (startIndex < endIndex) {
+    const middleIndex = Math.floor((startIndex + endIndex) / 2);
+    if (getSortKey(sortedItems[middleIndex]) <= sortKey) {
+      startIndex = middleIndex + 1;
+    } else {
+      endIndex = middleIndex;
+    }
+  }
+  sortedItems.splice(startIndex, 0, item);
+}

@@ -1,0 +1,19 @@
+import { hasAccess } from "../../../shared/lib/permissions";
+import { isActiveLink, mergeContactLinks } from "./contactLinks";
+import { storedContactLinks } from "./linkStorage";
+import { readCachedLinks } from "./matchCache";
+
+/**
+ * Resolves to the `contactLinks` of `useContactLinks`, from storage alone.
+ * Rejects when the permission or the user's choices cannot be read.
+ */
+export async function readContactLinks({ contacts, storage }) {
+  if (!hasAccess(await contacts.getPermission())) {
+    return [];
+  }
+  const [cachedLinks, records] = await Promise.all([
+    readCachedLinks(storage),
+    storedContactLinks.read(storage),
+  ]);
+  return mergeContactLinks(cachedLinks ?? [], records).filter(isActiveLink);
+}
