@@ -1,1 +1,3 @@
-export default {};
+import SunMoonScreen from "./screens/SunMoonScreen";
+
+export default { SunMoon: SunMoonScreen };

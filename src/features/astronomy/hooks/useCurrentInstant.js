@@ -1,0 +1,17 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { useServices } from "../../../shared/providers/ServicesProvider";
+import { MILLISECONDS_PER_MINUTE } from "../lib/durations";
+import { astronomyKeys } from "../queries/astronomyKeys";
+
+/** Returns the current instant, and renders again each minute. */
+export function useCurrentInstant() {
+  const { clock } = useServices();
+  return useQuery({
+    queryKey: astronomyKeys.currentInstant,
+    queryFn: () => clock.getNow(),
+    initialData: () => clock.getNow(),
+    refetchInterval: MILLISECONDS_PER_MINUTE,
+    gcTime: 0,
+  }).data;
+}

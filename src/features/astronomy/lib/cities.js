@@ -1,0 +1,58 @@
+import { normalizeText } from "../../../shared/lib/text/normalizeText";
+import { createTextFilter } from "../../../shared/lib/text/textFilter";
+import citiesAbroad from "../data/citiesAbroad.json";
+import greekCities from "../data/greekCities.json";
+
+/** The region is the country of a city abroad, and the island or area of some Greek cities. */
+function createCity([
+  nameEl,
+  nameEn,
+  latitude,
+  longitude,
+  regionEl = "",
+  regionEn = "",
+  timeZone = "Europe/Athens",
+]) {
+  return {
+    name: { el: nameEl, en: nameEn },
+    region: { el: regionEl, en: regionEn },
+    latitude,
+    longitude,
+    timeZone,
+  };
+}
+
+const GREEK_CITIES = greekCities.map(createCity);
+const CITIES_ABROAD = citiesAbroad.map(createCity);
+
+function sortByName(cities, language) {
+  return cities
+    .map((city) => ({ city, sortKey: normalizeText(city.name[language]) }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({ city }) => city);
+}
+
+/** Returns a function from a query in either language to the matching cities, Greece first. */
+export function createCityFilter(language) {
+  return createTextFilter(
+    [...sortByName(GREEK_CITIES, language), ...sortByName(CITIES_ABROAD, language)],
+    ({ name, region }) => `${name.el} ${name.en} ${region.el} ${region.en}`,
+  );
+}
+
+/** Translates the `cityName` setting, which holds a city's English name. */
+export function getCityLabel(cityName, language) {
+  const city = [...GREEK_CITIES, ...CITIES_ABROAD].find(({ name }) => name.en === cityName);
+  return city?.name[language] ?? cityName;
+}
+
+/** Returns the settings that select a city. */
+export function createCitySettings({ name, latitude, longitude, timeZone }) {
+  return {
+    locationMode: "manual",
+    lat: latitude,
+    lon: longitude,
+    cityName: name.en,
+    cityTimeZone: timeZone,
+  };
+}

@@ -1,0 +1,2 @@
+export const MILLISECONDS_PER_MINUTE = 60_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;

@@ -1,0 +1,5 @@
+export const astronomyKeys = {
+  deviceLocation: ["astronomy", "deviceLocation"],
+  storedPosition: ["astronomy", "storedPosition"],
+  currentInstant: ["astronomy", "currentInstant"],
+};
