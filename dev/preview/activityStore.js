@@ -7,8 +7,9 @@ export const useActivityStore = create(() => ({ entries: [] }));
 
 let nextEntryId = 0;
 
-export function recordActivity(text) {
-  const entry = { id: nextEntryId++, text };
+/** An entry that `isBackground` appears in the panel only, not over the app. */
+export function recordActivity(text, { isBackground = false } = {}) {
+  const entry = { id: nextEntryId++, text, isBackground };
   useActivityStore.setState(({ entries }) => ({
     entries: [entry, ...entries].slice(0, MAX_ENTRY_COUNT),
   }));

@@ -11,7 +11,7 @@ function useMascotWidth() {
   if (useIsLargeText()) {
     return 64;
   }
-  return isNarrow ? 104 : 148;
+  return isNarrow ? 104 : 140;
 }
 
 /** @prop {string} text Its parts between asterisks are highlighted. */

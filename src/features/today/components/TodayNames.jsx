@@ -2,52 +2,64 @@ import { useMemo, useState } from "react";
 import { View } from "react-native";
 
 import Chip from "../../../shared/components/Chip";
+import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
 import { useI18n } from "../../../shared/providers/I18nProvider";
+import NameChips from "../../agenda/components/NameChips";
 import ObservancePills from "../../agenda/components/ObservancePills";
-import { listAllNames } from "../../agenda/lib/dayNames";
+import { useOpenNameDetail } from "../../agenda/hooks/useOpenNameDetail";
 import { getSaintLabel } from "../../calendar/lib/labels";
-
-const HEADLINE_NAME_COUNT = 2;
+import { getHeadline } from "../lib/headline";
 
 export default function TodayNames({ day }) {
   const { language, strings } = useI18n();
+  const openNameDetail = useOpenNameDetail();
   const [isExpanded, setIsExpanded] = useState(false);
-  const labels = useMemo(
-    () => listAllNames(day.nameDays, language).map(({ label }) => label),
-    [day.nameDays, language],
-  );
-  const otherLabels = labels.slice(HEADLINE_NAME_COUNT);
-  const saints = day.feasts.map((feast) => getSaintLabel(feast, language)).join(" · ");
+  const { names, otherNames, feasts } = useMemo(() => getHeadline(day, language), [day, language]);
+
+  const isCollapsed = otherNames.length > 0 && !isExpanded;
+  const saints = (isCollapsed ? feasts : day.feasts).map((feast) => getSaintLabel(feast, language));
+  // On a day without names, the main feast is the headline.
+  const subtitle = (names.length > 0 ? saints : saints.slice(1)).join("\n");
 
   return (
     <View>
-      <View className="flex-row flex-wrap items-center gap-x-2">
-        <Typography variant={labels.length > 0 ? "display" : "title"}>
-          {labels.slice(0, HEADLINE_NAME_COUNT).join(", ") || saints}
+      {names.length === 0 && (
+        <Typography variant="title" className="pb-1 pt-2">
+          {saints[0]}
         </Typography>
-        {otherLabels.length > 0 && (
+      )}
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        {names.map((name, nameIndex) => (
+          <Touchable
+            key={name.label}
+            aria-label={name.label}
+            onPress={() => openNameDetail(name)}
+            className="max-w-full py-1"
+          >
+            <Typography variant="display">
+              {nameIndex < names.length - 1 ? `${name.label},` : name.label}
+            </Typography>
+          </Touchable>
+        ))}
+        {otherNames.length > 0 && (
           <Chip
             tone="outline"
-            label={isExpanded ? "−" : `+${otherLabels.length}`}
+            label={isExpanded ? "−" : `+${otherNames.length}`}
             aria-label={
-              isExpanded ? strings.today.fewerNames : strings.today.moreNames(otherLabels.length)
+              isExpanded ? strings.today.fewerNames : strings.today.moreNames(otherNames.length)
             }
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
           />
         )}
       </View>
-      {isExpanded && (
-        <Typography weight="medium" className="pb-2">
-          {otherLabels.join(", ")}
-        </Typography>
-      )}
-      {labels.length > 0 && (
+      {subtitle !== "" && (
         <Typography weight="medium" color="textSecondary">
-          {saints}
+          {subtitle}
         </Typography>
       )}
+      {isExpanded && <NameChips names={otherNames} className="pt-1.5" />}
       <ObservancePills day={day} />
     </View>
   );

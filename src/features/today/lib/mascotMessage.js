@@ -1,17 +1,17 @@
 import { formatRelativeDate } from "../../../shared/i18n/formatDate";
 import { getStrings } from "../../../shared/i18n/strings";
-import { listEverydayNames } from "../../agenda/lib/dayNames";
-
-const SUGGESTED_NAME_COUNT = 2;
+import { listHeadlineNames } from "./headline";
 
 /**
- * Returns the mascot's `variant` and `text` for an agenda that starts today.
+ * Returns the mascot's `variant` and `text`.
  * It says that nobody celebrates only when `areContactsKnown`.
  */
-export function getMascotMessage({ days, areContactsKnown, language }) {
+export function getMascotMessage({ today, nextDays, isLoading, areContactsKnown, language }) {
   const strings = getStrings(language).today;
-  const [today, ...nextDays] = days;
 
+  if (isLoading) {
+    return { variant: "idle", text: strings.loadingMessage };
+  }
   if (today.celebrants.length > 0) {
     return { variant: "celebration", text: strings.celebrantMessage(today.celebrants.length) };
   }
@@ -25,6 +25,6 @@ export function getMascotMessage({ days, areContactsKnown, language }) {
   if (today.nameDays.length === 0) {
     return { variant: "idle", text: strings.noNamesMessage };
   }
-  const names = listEverydayNames(today.nameDays, language).slice(0, SUGGESTED_NAME_COUNT);
+  const names = listHeadlineNames(today, language);
   return { variant: "empty", text: strings.namesMessage(names.map(({ label }) => label)) };
 }

@@ -6,14 +6,14 @@ export default {
     count === 1
       ? "Σήμερα γιορτάζει *ένας δικός σου άνθρωπος!*"
       : `Σήμερα γιορτάζουν *${count}\u00a0δικοί σου άνθρωποι!*`,
-  noCelebrantMessage: "Σήμερα δεν γιορτάζει κάποιος δικός σου.",
+  loadingMessage: "Για να δούμε ποιοι γιορτάζουν…",
+  noCelebrantMessage: "Σήμερα δεν γιορτάζει κανένας δικός σου.",
   nextCelebrationMessage: (relativeDate) =>
     `Ήσυχη μέρα. Επόμενη γιορτή δικού σου: *${relativeDate}*.`,
   namesMessage: (names) => `Ξέρεις κάποιον με το όνομα *${names.join("* ή *")}*;`,
   noNamesMessage: "Σήμερα δεν γιορτάζει κάποιο γνωστό όνομα.",
   moreNames: (count) => pluralize(count, "ακόμη όνομα", "ακόμη ονόματα"),
   fewerNames: "Λιγότερα ονόματα",
-  yourPeople: "Οι δικοί σου",
   nextDays: "Επόμενες 7 ημέρες",
   celebrantCount: (count) => pluralize(count, "δικός σου", "δικοί σου"),
 };

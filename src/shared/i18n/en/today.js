@@ -6,14 +6,14 @@ export default {
     count === 1
       ? "*One of your people* celebrates today!"
       : `*${count} of your people* celebrate today!`,
+  loadingMessage: "Let’s see who celebrates…",
   noCelebrantMessage: "None of your people celebrate today.",
   nextCelebrationMessage: (relativeDate) =>
-    `A quiet day. Your next celebration is *${relativeDate}*.`,
+    `A quiet day. Someone you know celebrates *${relativeDate}*.`,
   namesMessage: (names) => `Know anyone called *${names.join("* or *")}*?`,
   noNamesMessage: "No common name celebrates today.",
   moreNames: (count) => pluralize(count, "more name", "more names"),
   fewerNames: "Fewer names",
-  yourPeople: "Your people",
   nextDays: "Next 7 days",
   celebrantCount: (count) => `${count} of your people`,
 };
