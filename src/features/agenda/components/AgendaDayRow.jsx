@@ -1,38 +1,39 @@
 import { View } from "react-native";
 
-import DateBadge from "../../../shared/components/DateBadge";
 import Pill from "../../../shared/components/Pill";
 import Typography from "../../../shared/components/Typography";
-import { formatShortWeekday } from "../../../shared/i18n/formatDate";
-import { getDayOfMonth, getWeekday, SUNDAY } from "../../../shared/lib/dates";
+import { useIsLargeText } from "../../../shared/hooks/useIsLargeText";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useLocalDay } from "../../../shared/providers/LocalDayProvider";
 import { getSaintLabel, getTitleLabel } from "../../calendar/lib/labels";
-import { formatLeadingNames } from "../lib/dayNames";
+import { listEverydayNames } from "../lib/dayNames";
+import AgendaDate from "./AgendaDate";
 import CelebrantChips from "./CelebrantChips";
-
-const NAME_COUNT = 3;
+import NameLinks from "./NameLinks";
 
 /** @prop {object} day One day of `buildAgenda`. */
 export default function AgendaDayRow({ day }) {
   const { language, strings } = useI18n();
+  const isLargeText = useIsLargeText();
   const isToday = day.date === useLocalDay().currentDate;
-  const hasNames = day.nameDays.length > 0;
   return (
-    <View className="flex-row gap-3 py-3">
-      <DateBadge
-        day={getDayOfMonth(day.date)}
-        caption={isToday ? strings.agenda.today : formatShortWeekday(day.date, language)}
-        color={isToday || getWeekday(day.date) === SUNDAY ? "accent" : undefined}
-      />
-      <View className="flex-1 justify-center gap-1.5">
-        <Typography weight="medium" color={hasNames ? "textPrimary" : "textSecondary"}>
-          {hasNames
-            ? formatLeadingNames(day.nameDays, NAME_COUNT, language)
-            : getSaintLabel(day.feasts[0], language)}
-        </Typography>
+    <View className="flex-row items-start gap-3 py-2">
+      <AgendaDate date={day.date} isToday={isToday} />
+      <View className="flex-1">
+        {isToday && isLargeText && (
+          <View aria-hidden className="flex-row pt-1">
+            <Pill tone="accent" label={strings.agenda.today} />
+          </View>
+        )}
+        {day.nameDays.length > 0 ? (
+          <NameLinks names={listEverydayNames(day.nameDays, language)} />
+        ) : (
+          <Typography weight="medium" color="textSecondary" className="py-3">
+            {getSaintLabel(day.feasts[0], language)}
+          </Typography>
+        )}
         {day.holidays.map((holiday) => (
-          <View key={holiday.id} className="flex-row">
+          <View key={holiday.id} className="flex-row pb-1.5">
             <Pill tone="holiday" icon="flag" label={getTitleLabel(holiday, language)} />
           </View>
         ))}

@@ -1,25 +1,23 @@
-import { useState } from "react";
 import { View } from "react-native";
 
 import Pill from "../../../shared/components/Pill";
 import Touchable from "../../../shared/components/Touchable";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import CelebrantChip from "../../greetings/components/CelebrantChip";
+import { usePagedItems } from "../hooks/usePagedItems";
 
 const INITIAL_CHIP_COUNT = 6;
-const PAGE_SIZE = 40;
 
 export default function CelebrantChips({ celebrants }) {
   const { strings } = useI18n();
-  const [visibleCount, setVisibleCount] = useState(INITIAL_CHIP_COUNT);
-  const hiddenCount = celebrants.length - visibleCount;
+  const { visibleItems, hiddenCount, showNextPage } = usePagedItems(celebrants, INITIAL_CHIP_COUNT);
   return (
-    <View className="flex-row flex-wrap gap-1.5">
-      {celebrants.slice(0, visibleCount).map((celebrant) => (
+    <View className="flex-row flex-wrap gap-1.5 pb-1">
+      {visibleItems.map((celebrant) => (
         <CelebrantChip key={celebrant.personId} celebrant={celebrant} />
       ))}
       {hiddenCount > 0 && (
-        <Touchable hitSlop={11} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}>
+        <Touchable hitSlop={11} onPress={showNextPage}>
           <Pill tone="neutral" label={strings.agenda.moreCelebrants(hiddenCount)} />
         </Touchable>
       )}

@@ -1,20 +1,21 @@
 import { groupBy } from "../../../shared/lib/groupBy";
 import { getNameLabel } from "../../calendar/lib/labels";
 
-/** Returns `{ nameDay, label }` for the everyday form of each name, without repeated labels. */
+/** Returns `{ nameDay, name, label }`, where `name` is the Greek variant that `label` shows. */
+export function createDayName(nameDay, language, name = nameDay.names[0]) {
+  return { nameDay, name, label: getNameLabel(nameDay, language, name) };
+}
+
+/** Returns the everyday form of each name, without repeated labels. */
 export function listEverydayNames(nameDays, language) {
-  return removeRepeatedLabels(
-    nameDays.map((nameDay) => ({ nameDay, label: getNameLabel(nameDay, language) })),
-  );
+  return removeRepeatedLabels(nameDays.map((nameDay) => createDayName(nameDay, language)));
 }
 
 /** Returns the everyday forms, then the other variants of the names whose primary feast this is. */
 export function listAllNames(nameDays, language) {
   const variants = nameDays
     .filter(({ isPrimary }) => isPrimary)
-    .flatMap((nameDay) =>
-      nameDay.names.map((name) => ({ nameDay, label: getNameLabel(nameDay, language, name) })),
-    );
+    .flatMap((nameDay) => nameDay.names.map((name) => createDayName(nameDay, language, name)));
   return removeRepeatedLabels([...listEverydayNames(nameDays, language), ...variants]);
 }
 
@@ -26,6 +27,6 @@ export function formatLeadingNames(nameDays, nameCount, language) {
     .join(", ");
 }
 
-function removeRepeatedLabels(names) {
+export function removeRepeatedLabels(names) {
   return [...groupBy(names, ({ label }) => label).values()].map(([firstName]) => firstName);
 }

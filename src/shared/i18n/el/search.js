@@ -1,1 +1,34 @@
-export default {};
+export default {
+  title: "Αναζήτηση",
+  fieldLabel: "Όνομα, άγιος ή αργία",
+  byDate: "Ημερομηνία",
+  byDateTitle: "Αναζήτηση ημέρας",
+  sections: {
+    popularNames: "Συχνά ονόματα",
+    names: "Ονόματα",
+    people: "Οι δικοί σου",
+    holidays: "Αργίες",
+    feasts: "Άγιοι και γιορτές",
+    worldDays: "Παγκόσμιες ημέρες",
+  },
+  moreResults: "Δες περισσότερα",
+  noResults: "Δεν βρέθηκε γιορτή.",
+  suggestions: "Μήπως εννοείς:",
+  allSaints: (date) => `Όσα ονόματα δεν έχουν δικό τους άγιο γιορτάζουν των Αγίων Πάντων: ${date}.`,
+  nameDetail: {
+    nextFeast: "Επόμενη γιορτή",
+    feast: "Γιορτή",
+    dayUnit: "ημέρες",
+    variants: "Παραλλαγές",
+    otherFeasts: "Γιορτάζεται επίσης",
+    usualFeast: "η κύρια γιορτή",
+    contacts: "Επαφές",
+    automaticLink: "Αυτόματη αντιστοίχιση",
+    manualLink: "Δική σου επιλογή",
+    noContacts:
+      "Καμία επαφή σου δεν έχει αυτή τη γιορτή. Σύνδεσε μία για να σου τη θυμίζει το Ρόδι.",
+    noAccess: "Πάτησε «Σύνδεση επαφής» και δώσε πρόσβαση στις επαφές για να δεις ποιοι γιορτάζουν.",
+    linkContact: "Σύνδεση επαφής",
+    contactLinked: (displayName) => `Η επαφή «${displayName}» συνδέθηκε.`,
+  },
+};

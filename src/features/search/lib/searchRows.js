@@ -1,0 +1,29 @@
+import { createSearchResult } from "./searchResults";
+
+const COLLAPSED_RESULT_COUNT = 4;
+const PAGE_SIZE = 50;
+
+/**
+ * Flattens `sections` into the rows of one list: `{ key, kind, sectionType, result? }`, where `kind`
+ * is "header", "result" or "more". Each of several sections starts with a few results, so that
+ * all are within reach. `pageCountByType` holds the pages that were added to each section.
+ */
+export function listSearchRows({ sections, pageCountByType, period, language }) {
+  const initialCount = sections.length === 1 ? PAGE_SIZE : COLLAPSED_RESULT_COUNT;
+  return sections.flatMap(({ type: sectionType, matches }) => {
+    const visibleCount = initialCount + (pageCountByType[sectionType] ?? 0) * PAGE_SIZE;
+    const createRow = (kind, result) => ({
+      key: `${sectionType}:${result?.id ?? kind}`,
+      kind,
+      sectionType,
+      result,
+    });
+    const resultRows = matches
+      .slice(0, visibleCount)
+      .map((match) =>
+        createRow("result", createSearchResult(sectionType, match, period, language)),
+      );
+    const moreRows = matches.length > visibleCount ? [createRow("more")] : [];
+    return [createRow("header"), ...resultRows, ...moreRows];
+  });
+}
