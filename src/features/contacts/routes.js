@@ -1,1 +1,3 @@
-export default {};
+import ContactsMatchingScreen from "./screens/ContactsMatchingScreen";
+
+export default { ContactsMatching: ContactsMatchingScreen };
