@@ -1,5 +1,7 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 
+import BirthdayMenuRows from "../../features/birthdays/components/BirthdayMenuRows";
+import GreetSheetHost from "../../features/greetings/components/GreetSheetHost";
 import Layer from "../../shared/components/Layer";
 import { useDialogStore } from "../../shared/stores/dialogStore";
 import NavigationProvider from "../navigation/NavigationProvider";
@@ -17,6 +19,7 @@ export default function AppShell() {
         <Layer className="flex-1">
           <StackNavigator />
         </Layer>
+        <GreetSheetHost BirthdayMenuRows={BirthdayMenuRows} />
       </BottomSheetModalProvider>
       {dialog && <Dialog {...dialog} />}
       <Toast />

@@ -16,7 +16,7 @@ export default function CelebrantRow({ celebrant }) {
       aria-label={label}
       title={celebrant.displayName}
       subtitle={describeOccasion(celebrant, language)}
-      leading={<CelebrantAvatar celebrant={celebrant} />}
+      leading={<CelebrantAvatar celebrant={celebrant} hasStar={celebrant.isFavorite} />}
       trailing={isDue && <GreetingMark isGreeted={isGreeted} />}
       onPress={() => openGreetSheet(celebrant)}
     />

@@ -3,8 +3,9 @@
  * phone, isFavorite, nameDay, matchedName, isBirthday, age }`. It has a `nameDay`, `isBirthday`,
  * or both; a field that does not apply is null.
  */
+import { formatRelativeDate } from "../../../shared/i18n/formatDate";
 import { getStrings } from "../../../shared/i18n/strings";
-import { getNameLabel } from "../../calendar/lib/labels";
+import { getNameLabel, getSaintLabel } from "../../calendar/lib/labels";
 
 export function createContactCelebrant(contactLink, nameDay, date) {
   return {
@@ -27,15 +28,32 @@ export function getCelebrantTone({ isBirthday }) {
   return isBirthday ? "birthday" : "accent";
 }
 
+function getBirthdayParts({ nameDay, age }, { occasions }) {
+  const ageText = age === 0 ? occasions.dayOfBirth : occasions.turns(age);
+  return {
+    occasion: nameDay ? occasions.both : occasions.birthday,
+    ageSuffix: age === null ? "" : ` · ${ageText}`,
+  };
+}
+
 /** Returns text such as "Name day · Antonis" or "Birthday · turns 37". */
-export function describeOccasion({ nameDay, isBirthday, age }, language) {
-  const { occasions } = getStrings(language).greetings;
-  if (!isBirthday) {
-    return `${occasions.nameDay} · ${getNameLabel(nameDay, language)}`;
+export function describeOccasion(celebrant, language) {
+  const { greetings } = getStrings(language);
+  if (!celebrant.isBirthday) {
+    return `${greetings.occasions.nameDay} · ${getNameLabel(celebrant.nameDay, language)}`;
   }
-  const occasion = nameDay ? occasions.both : occasions.birthday;
-  if (age === null) {
-    return occasion;
+  const { occasion, ageSuffix } = getBirthdayParts(celebrant, greetings);
+  return occasion + ageSuffix;
+}
+
+/** Returns text such as "Celebrates today · St Anthony" or "Birthday tomorrow · turns 37". */
+export function describeOccasionDate(celebrant, currentDate, language) {
+  const { greetings } = getStrings(language);
+  const relativeDate = formatRelativeDate(celebrant.date, currentDate, language);
+  if (!celebrant.isBirthday) {
+    const formatPhrase = celebrant.date < currentDate ? greetings.celebrated : greetings.celebrates;
+    return `${formatPhrase(relativeDate)} · ${getSaintLabel(celebrant.nameDay, language)}`;
   }
-  return `${occasion} · ${age === 0 ? occasions.dayOfBirth : occasions.turns(age)}`;
+  const { occasion, ageSuffix } = getBirthdayParts(celebrant, greetings);
+  return `${occasion} ${relativeDate}${ageSuffix}`;
 }

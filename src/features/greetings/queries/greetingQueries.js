@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { useStorageMutation } from "../../../shared/hooks/useStorageMutation";
+import { useLocalDay } from "../../../shared/providers/LocalDayProvider";
 import { useServices } from "../../../shared/providers/ServicesProvider";
 import { storedGreetingRecords, updateGreetingRecords } from "../lib/greetingRecords";
 
@@ -15,7 +16,10 @@ export function useGreetingRecordsQuery(select) {
   });
 }
 
-/** The mutation takes `{ celebrant, isGreeted, currentDate }`. */
-export function useUpdateGreetingRecordsMutation() {
-  return useStorageMutation(GREETING_RECORDS_QUERY_KEY, updateGreetingRecords);
+/** The mutation takes whether `celebrant` has been greeted. */
+export function useSetGreetedMutation(celebrant) {
+  const { currentDate } = useLocalDay();
+  return useStorageMutation(GREETING_RECORDS_QUERY_KEY, (storage, isGreeted) =>
+    updateGreetingRecords(storage, { celebrant, isGreeted, currentDate }),
+  );
 }

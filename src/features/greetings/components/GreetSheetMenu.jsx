@@ -1,0 +1,36 @@
+import PreferenceGroup from "../../../shared/components/preferences/PreferenceGroup";
+import SwitchPreference from "../../../shared/components/preferences/SwitchPreference";
+import { useI18n } from "../../../shared/providers/I18nProvider";
+import { useAllContactLinks } from "../../contacts/hooks/useAllContactLinks";
+import { useGreetingStatus } from "../hooks/useGreetingStatus";
+import { useSetGreetedMutation } from "../queries/greetingQueries";
+import ContactMenuRows from "./ContactMenuRows";
+
+export default function GreetSheetMenu({ celebrant, BirthdayMenuRows, onChangeFeast, onClose }) {
+  const { birthdayId, contactId } = celebrant;
+  const { strings } = useI18n();
+  const { isDue, isGreeted } = useGreetingStatus(celebrant);
+  const { mutate: setGreeted } = useSetGreetedMutation(celebrant);
+  const link = useAllContactLinks().links.find((item) => item.contactId === contactId);
+  return (
+    <PreferenceGroup>
+      {isDue && (
+        <SwitchPreference
+          icon="checkmark-circle-outline"
+          label={strings.greetings.greeted}
+          isEnabled={isGreeted}
+          onChange={setGreeted}
+        />
+      )}
+      {birthdayId && <BirthdayMenuRows birthdayId={birthdayId} onClose={onClose} />}
+      {link && celebrant.nameDay && (
+        <ContactMenuRows
+          link={link}
+          hasFavoriteRow={!birthdayId}
+          onChangeFeast={onChangeFeast}
+          onClose={onClose}
+        />
+      )}
+    </PreferenceGroup>
+  );
+}
