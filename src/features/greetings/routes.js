@@ -1,1 +1,7 @@
-export default {};
+import GreetingTemplateFormScreen from "./screens/GreetingTemplateFormScreen";
+import GreetingTemplatesScreen from "./screens/GreetingTemplatesScreen";
+
+export default {
+  GreetingTemplates: GreetingTemplatesScreen,
+  GreetingTemplateForm: GreetingTemplateFormScreen,
+};

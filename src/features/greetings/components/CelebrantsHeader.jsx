@@ -4,13 +4,19 @@ import Pill from "../../../shared/components/Pill";
 import Typography from "../../../shared/components/Typography";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useUngreetedCelebrants } from "../hooks/useUngreetedCelebrants";
+import { useGreetingRecordsQuery } from "../queries/greetingQueries";
+import ReadErrorNotice from "./ReadErrorNotice";
 
 /** The heading of today's `celebrants`, with the count of those who were greeted. */
 export default function CelebrantsHeader({ celebrants }) {
   const { greetings } = useI18n().strings;
   const ungreetedCelebrants = useUngreetedCelebrants(celebrants);
+  const recordsQuery = useGreetingRecordsQuery();
   if (celebrants.length === 0) {
     return null;
+  }
+  if (recordsQuery.isError) {
+    return <ReadErrorNotice query={recordsQuery} message={greetings.marksUnreadable} />;
   }
   return (
     <View

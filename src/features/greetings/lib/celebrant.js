@@ -7,6 +7,8 @@ import { formatRelativeDate } from "../../../shared/i18n/formatDate";
 import { getStrings } from "../../../shared/i18n/strings";
 import { getNameLabel, getSaintLabel } from "../../calendar/lib/labels";
 
+export const OCCASION_TONES = { nameDay: "accent", birthday: "birthday" };
+
 export function createContactCelebrant(contactLink, nameDay, date) {
   return {
     personId: `contact:${contactLink.contactId}`,
@@ -25,7 +27,7 @@ export function createContactCelebrant(contactLink, nameDay, date) {
 
 /** Returns the tone of the celebrant's avatar, chip and greeting. */
 export function getCelebrantTone({ isBirthday }) {
-  return isBirthday ? "birthday" : "accent";
+  return isBirthday ? OCCASION_TONES.birthday : OCCASION_TONES.nameDay;
 }
 
 function getBirthdayParts({ nameDay, age }, { occasions }) {

@@ -10,8 +10,10 @@ export const TEMPLATE_SETTING_KEYS = {
   birthday: "birthdayGreetingTemplates",
 };
 
+export const OCCASIONS = Object.keys(TEMPLATE_SETTING_KEYS);
+
 const PLACEHOLDER = "\\{ *(?:name|[όο]νομα) *\\}";
-const PLACEHOLDER_PATTERN = new RegExp(PLACEHOLDER, "gi");
+const PLACEHOLDER_PATTERN = new RegExp(`(${PLACEHOLDER})`, "gi");
 // The name with the punctuation and the «μου» that belong to it, at the start or further on.
 const ADDRESS_PATTERN = new RegExp(
   `^${PLACEHOLDER}(?: μου(?=[,!]))?[,! ]*|,? *${PLACEHOLDER}(?: μου(?![ά-ώ]))?`,
@@ -68,4 +70,9 @@ export function insertPlaceholder(text, selection, placeholder) {
   const prefix = text.slice(0, selection.start).replace(/\S$/, "$& ");
   const suffix = text.slice(selection.end).replace(/^[^\s,.!?;]/, " $&");
   return prefix + placeholder + suffix;
+}
+
+/** Returns the text around the placeholders at even indexes, and the placeholders at odd ones. */
+export function splitTemplate(template) {
+  return template.split(PLACEHOLDER_PATTERN);
 }

@@ -15,7 +15,7 @@ export default {
   greetedCount: (greetedCount, totalCount) => `Greeted ${greetedCount} of ${totalCount}`,
   missedTitle: "From yesterday",
   missedCount: (count) => `${pluralize(count, "person", "people")} still to greet`,
-  showMore: (count) => `Show ${count} more`,
+  showMore: (count) => `Show more (${count})`,
   celebrates: (relativeDate) => `Celebrates ${relativeDate}`,
   celebrated: (relativeDate) => `Celebrated ${relativeDate}`,
   call: "Call",
@@ -33,6 +33,7 @@ export default {
   ignore: "Ignore this contact",
   ignored: (displayName) => `Ignored: ${displayName}`,
   marksUnreadable: "Rodi couldn’t read whom you’ve greeted.",
+  recoverData: "Fix this",
   phoneLabels: {
     mobile: "Mobile",
     home: "Home",
@@ -51,6 +52,7 @@ export default {
     title: "Greeting templates",
     sections: { nameDay: "For name days", birthday: "For birthdays" },
     add: { nameDay: "Add a name day greeting", birthday: "Add a birthday greeting" },
+    addShort: "Add",
     newTitle: "New greeting",
     editTitle: "Edit greeting",
     text: "Greeting text",
@@ -69,6 +71,13 @@ export default {
       unknownPlaceholder: () => "Curly brackets are only for {name}.",
     },
     restore: "Restore defaults",
+    restored: "Default greetings restored",
+    discardDialog: {
+      title: "Discard your changes?",
+      message: "This greeting hasn’t been saved.",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep editing",
+    },
     restoreDialog: {
       title: "Restore the default greetings?",
       message: "The greetings that you wrote or changed will be deleted.",

@@ -1,0 +1,24 @@
+import { useNavigation } from "@react-navigation/native";
+
+import Notice from "../../../shared/components/Notice";
+import { useI18n } from "../../../shared/providers/I18nProvider";
+
+/** Reads a failed `query` of stored data again, and opens recovery if it still fails. */
+export default function ReadErrorNotice({ query, message }) {
+  const navigation = useNavigation();
+  const { strings } = useI18n();
+
+  async function recoverData() {
+    if ((await query.refetch()).isError) {
+      navigation.navigate("DataRecovery");
+    }
+  }
+
+  return (
+    <Notice
+      isError
+      message={message}
+      action={{ label: strings.greetings.recoverData, onPress: recoverData }}
+    />
+  );
+}
