@@ -1,1 +1,4 @@
-export default {};
+import BirthdayFormScreen from "./screens/BirthdayFormScreen";
+import ContactBirthdaysScreen from "./screens/ContactBirthdaysScreen";
+
+export default { BirthdayForm: BirthdayFormScreen, ContactBirthdays: ContactBirthdaysScreen };

@@ -28,7 +28,7 @@ export default function BirthdayMenuRows({ birthdayId, onClose }) {
     <>
       <SwitchPreference
         icon="star-outline"
-        label={strings.birthdays.favorite}
+        label={strings.greetings.favorite}
         isEnabled={birthday.isFavorite}
         onChange={(isFavorite) => updateBirthday({ id: birthdayId, changes: { isFavorite } })}
       />

@@ -33,7 +33,7 @@ function encodeReadableBirthday(birthday) {
   return tuple;
 }
 
-async function updateBirthdays(storage, getNextBirthdays) {
+export async function updateBirthdays(storage, getNextBirthdays) {
   const nextTuples = await storedBirthdays.update(storage, (tuples) =>
     getNextBirthdays(tuples.map(decodeBirthday)).map(encodeReadableBirthday),
   );

@@ -56,6 +56,7 @@ export function isBirthdayTuple(tuple) {
     (birthday.year === null || Number.isInteger(birthday.year)) &&
     isNullableString(birthday.phone) &&
     isNullableString(birthday.contactId) &&
+    isNullableString(birthday.contactFingerprint) &&
     isNullableString(birthday.nameDayId) &&
     typeof birthday.isFavorite === "boolean" &&
     typeof birthday.createdAt === "string" &&

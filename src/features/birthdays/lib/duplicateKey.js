@@ -1,8 +1,13 @@
 import { normalizeText } from "../../../shared/lib/text/normalizeText";
 
+export function getDayMonthKey({ day, month }) {
+  return `${month}-${day}`;
+}
+
 /** Duplicates share this key of name, day and month. It ignores case, accents and extra spaces. */
-export function getDuplicateKey({ name, day, month }) {
-  return `${month}-${day} ${normalizeText(name).trim().replace(/\s+/g, " ")}`;
+export function getDuplicateKey(birthday) {
+  const nameKey = normalizeText(birthday.name).trim().replace(/\s+/g, " ");
+  return `${getDayMonthKey(birthday)} ${nameKey}`;
 }
 
 /** Returns whether `birthdays` has a duplicate of `birthday` under another id. */

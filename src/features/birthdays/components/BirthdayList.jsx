@@ -1,0 +1,61 @@
+import { useDeferredValue, useMemo } from "react";
+import { FlatList } from "react-native";
+
+import EmptyState from "../../../shared/components/EmptyState";
+import { getMonth, getYear } from "../../../shared/lib/dates";
+import { createTextFilter } from "../../../shared/lib/text/textFilter";
+import { useI18n } from "../../../shared/providers/I18nProvider";
+import { useLocalDay } from "../../../shared/providers/LocalDayProvider";
+import { listUpcomingBirthdays } from "../lib/upcomingBirthdays";
+import BirthdayListItem from "./BirthdayListItem";
+import BirthdayMonthHeading from "./BirthdayMonthHeading";
+
+function isSameMonth(firstDate, secondDate) {
+  return getMonth(firstDate) === getMonth(secondDate) && getYear(firstDate) === getYear(secondDate);
+}
+
+/** The `birthdays` whose name matches `query`: today's as cards, the rest by month. */
+export default function BirthdayList({ birthdays, query }) {
+  const { strings } = useI18n();
+  const { currentDate } = useLocalDay();
+  const deferredQuery = useDeferredValue(query);
+  const filterItems = useMemo(
+    () =>
+      createTextFilter(listUpcomingBirthdays(birthdays, currentDate), (item) => item.birthday.name),
+    [birthdays, currentDate],
+  );
+  const items = useMemo(() => filterItems(deferredQuery), [filterItems, deferredQuery]);
+
+  function renderItem({ item, index }) {
+    const followsRow = index > 0 && items[index - 1].daysLeft > 0;
+    const continuesMonth = followsRow && isSameMonth(items[index - 1].date, item.date);
+    return (
+      <>
+        {item.daysLeft > 0 && !continuesMonth && (
+          <BirthdayMonthHeading date={item.date} hasDivider={followsRow} />
+        )}
+        <BirthdayListItem {...item} />
+      </>
+    );
+  }
+
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={(item) => item.birthday.id}
+      renderItem={renderItem}
+      initialNumToRender={12}
+      windowSize={11}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ListEmptyComponent={
+        <EmptyState
+          title={strings.birthdays.noResultsTitle}
+          message={strings.birthdays.noResultsMessage}
+        />
+      }
+      // The bottom padding lets the last row scroll clear of the add button.
+      contentContainerClassName="px-margin pb-24"
+    />
+  );
+}

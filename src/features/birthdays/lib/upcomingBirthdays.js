@@ -1,0 +1,29 @@
+import { countDaysBetween } from "../../../shared/lib/dates";
+import { groupBy } from "../../../shared/lib/groupBy";
+import { normalizeText } from "../../../shared/lib/text/normalizeText";
+import { getNextBirthdayDate } from "./nextBirthday";
+
+function sortByFavoriteAndName(birthdays) {
+  return birthdays
+    .map((birthday) => ({
+      birthday,
+      sortKey: `${birthday.isFavorite ? 0 : 1}${normalizeText(birthday.name)}`,
+    }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({ birthday }) => birthday);
+}
+
+/** Returns `{ birthday, date, daysLeft }` for each of `birthdays`, soonest first. */
+export function listUpcomingBirthdays(birthdays, currentDate) {
+  const birthdaysByDate = groupBy(birthdays, (birthday) =>
+    getNextBirthdayDate(birthday, currentDate),
+  );
+  return [...birthdaysByDate.keys()].sort().flatMap((date) => {
+    const daysLeft = countDaysBetween(currentDate, date);
+    return sortByFavoriteAndName(birthdaysByDate.get(date)).map((birthday) => ({
+      birthday,
+      date,
+      daysLeft,
+    }));
+  });
+}
