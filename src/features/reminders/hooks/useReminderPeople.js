@@ -1,0 +1,14 @@
+import { useBirthdays } from "../../birthdays/hooks/useBirthdays";
+import { useContactLinks } from "../../contacts/hooks/useContactLinks";
+
+/** Returns everyone who can be announced. While `isLoading` or `isError`, some may be missing. */
+export function useReminderPeople() {
+  const linksResult = useContactLinks();
+  const birthdaysResult = useBirthdays();
+  return {
+    contactLinks: linksResult.contactLinks,
+    birthdays: birthdaysResult.birthdays,
+    isLoading: linksResult.isLoading || birthdaysResult.isLoading,
+    isError: linksResult.isError || birthdaysResult.isError,
+  };
+}

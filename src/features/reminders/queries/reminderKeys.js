@@ -1,0 +1,4 @@
+export const reminderKeys = {
+  permission: ["reminders", "permission"],
+  scheduleStatus: ["reminders", "scheduleStatus"],
+};
