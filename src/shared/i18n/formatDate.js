@@ -1,4 +1,4 @@
-import { countDaysBetween, getDayOfMonth, getMonth, getWeekday } from "../lib/dates";
+import { countDaysBetween, getDayOfMonth, getMonth, getWeekday, getYear } from "../lib/dates";
 import { getStrings } from "./strings";
 
 /** «Ιανουάριος»: a month on its own takes the nominative. */
@@ -34,6 +34,11 @@ export function formatShortDayMonth(date, language) {
 /** «Πέμπτη 7 Ιανουαρίου» */
 export function formatWeekdayDate(date, language) {
   return `${formatWeekday(date, language)} ${formatDayMonth(date, language)}`;
+}
+
+/** «Πέμπτη 7 Ιανουαρίου 2027» */
+export function formatFullDate(date, language) {
+  return `${formatWeekdayDate(date, language)} ${getYear(date)}`;
 }
 
 /** «σήμερα», «αύριο», «σε 5 ημέρες» */

@@ -2,9 +2,9 @@ import { View } from "react-native";
 
 import Pill from "../../../shared/components/Pill";
 import Touchable from "../../../shared/components/Touchable";
+import { usePagedItems } from "../../../shared/hooks/usePagedItems";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import CelebrantChip from "../../greetings/components/CelebrantChip";
-import { usePagedItems } from "../hooks/usePagedItems";
 
 const INITIAL_CHIP_COUNT = 6;
 

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
 import Chip from "../../../shared/components/Chip";
+import { usePagedItems } from "../../../shared/hooks/usePagedItems";
 import { useOpenNameDetail } from "../hooks/useOpenNameDetail";
-import { usePagedItems } from "../hooks/usePagedItems";
 import MoreNamesChip from "./MoreNamesChip";
 
 /**

@@ -1,9 +1,12 @@
 import { View } from "react-native";
 
 import Typography from "../../../shared/components/Typography";
-import { formatRelativeDate, formatWeekdayDate } from "../../../shared/i18n/formatDate";
+import {
+  formatFullDate,
+  formatRelativeDate,
+  formatWeekdayDate,
+} from "../../../shared/i18n/formatDate";
 import { getYear } from "../../../shared/lib/dates";
-import { formatFullDate } from "../../../shared/lib/formatFullDate";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useLocalDay } from "../../../shared/providers/LocalDayProvider";
 import { getSaintLabel } from "../../calendar/lib/labels";

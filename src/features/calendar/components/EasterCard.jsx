@@ -1,5 +1,4 @@
-import { formatRelativeDate } from "../../../shared/i18n/formatDate";
-import { formatFullDate } from "../../../shared/lib/formatFullDate";
+import { formatFullDate, formatRelativeDate } from "../../../shared/i18n/formatDate";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useLocalDay } from "../../../shared/providers/LocalDayProvider";
 import { getEasterDate } from "../lib/easter";

@@ -1,9 +1,9 @@
 import { View } from "react-native";
 
 import Typography from "../../../shared/components/Typography";
+import { usePagedItems } from "../../../shared/hooks/usePagedItems";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import MoreNamesChip from "../../agenda/components/MoreNamesChip";
-import { usePagedItems } from "../../agenda/hooks/usePagedItems";
 import { formatNameForms } from "../lib/nameLabels";
 import SectionLabel from "./SectionLabel";
 

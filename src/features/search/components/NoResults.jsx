@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import EmptyState from "../../../shared/components/EmptyState";
 import Notice from "../../../shared/components/Notice";
-import { formatFullDate } from "../../../shared/lib/formatFullDate";
+import { formatFullDate } from "../../../shared/i18n/formatDate";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import NameChips from "../../agenda/components/NameChips";
 import { createDayName, removeRepeatedLabels } from "../../agenda/lib/dayNames";

@@ -3,9 +3,8 @@ import { View } from "react-native";
 
 import Icon from "../../../shared/components/Icon";
 import ListRow from "../../../shared/components/ListRow";
-import { formatWeekday } from "../../../shared/i18n/formatDate";
+import { formatFullDate, formatWeekday } from "../../../shared/i18n/formatDate";
 import { getYear } from "../../../shared/lib/dates";
-import { formatFullDate } from "../../../shared/lib/formatFullDate";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import DayMonthBadge from "../../calendar/components/DayMonthBadge";
 import { compareByDate } from "../../calendar/lib/compareByDate";

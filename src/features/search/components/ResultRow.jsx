@@ -3,7 +3,7 @@ import { Keyboard } from "react-native";
 
 import ListRow from "../../../shared/components/ListRow";
 import { useIsLargeText } from "../../../shared/hooks/useIsLargeText";
-import { formatFullDate } from "../../../shared/lib/formatFullDate";
+import { formatFullDate } from "../../../shared/i18n/formatDate";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useOpenNameDetail } from "../../agenda/hooks/useOpenNameDetail";
 import CelebrantAvatar from "../../greetings/components/CelebrantAvatar";

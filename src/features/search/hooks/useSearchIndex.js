@@ -8,8 +8,8 @@ import { buildSearchIndex } from "../lib/searchIndex";
 
 /** Builds `searchIndex` in short tasks, so that typing stays responsive. It is null until then. */
 export function useSearchIndex() {
-  const { contactLinks, isLoading } = useContactLinks();
-  const { birthdays } = useBirthdays();
+  const { contactLinks, isLoading: areLinksLoading } = useContactLinks();
+  const { birthdays, isLoading: areBirthdaysLoading } = useBirthdays();
   const year = getYear(useLocalDay().currentDate);
   const [searchIndex, setSearchIndex] = useState(null);
 
@@ -29,5 +29,5 @@ export function useSearchIndex() {
     return () => clearTimeout(timeoutId);
   }, [contactLinks, birthdays, year]);
 
-  return { searchIndex, isLoading: isLoading || searchIndex === null };
+  return { searchIndex, isLoading: areLinksLoading || areBirthdaysLoading || searchIndex === null };
 }

@@ -6,7 +6,7 @@ export default {
   chooseYear: "Διάλεξε έτος",
   previousYear: "Προηγούμενο έτος",
   nextYear: "Επόμενο έτος",
-  nextDate: "Επόμενη",
+  nextDate: "Από σήμερα",
   nextDateOption: "Η επόμενη γιορτή από σήμερα",
   country: "Ελλάδα",
   easter: "Πάσχα",

@@ -1,7 +1,7 @@
 export default {
   title: "Αναζήτηση",
   fieldLabel: "Όνομα, άγιος ή αργία",
-  byDate: "Ημερομηνία",
+  byDate: "Ημέρα",
   byDateTitle: "Αναζήτηση ημέρας",
   sections: {
     popularNames: "Συχνά ονόματα",

@@ -4,7 +4,7 @@ export default {
   chooseYear: "Choose a year",
   previousYear: "Previous year",
   nextYear: "Next year",
-  nextDate: "Next date",
+  nextDate: "From today",
   nextDateOption: "The next date from today",
   country: "Greece",
   easter: "Easter",
