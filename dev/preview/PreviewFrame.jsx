@@ -1,5 +1,10 @@
 import { SCENARIOS } from "../scenarios";
+import HomeScreen from "../widget/HomeScreen";
+import WidgetGallery from "../widget/WidgetGallery";
 import { useActivityStore } from "./activityStore";
+
+/** The width at which preview.css shows the panel. */
+const PANEL_MEDIA_QUERY = "(min-width: 760px)";
 
 function createLink(name, value) {
   const parameters = new URLSearchParams(window.location.search);
@@ -17,12 +22,20 @@ function createLink(name, value) {
  */
 export default function PreviewFrame({ children }) {
   const entries = useActivityStore((state) => state.entries);
+  const bannerEntry = entries.find(({ isBackground }) => !isBackground);
+  const { services } = window;
+  const { widget, widgetSizes } = Object.fromEntries(new URLSearchParams(window.location.search));
+  const hasHomeScreen =
+    services.widgets.isSupported && window.matchMedia(PANEL_MEDIA_QUERY).matches;
   return (
     <div className="preview">
-      <div className="preview-phone">{children}</div>
-      {entries.length > 0 && (
-        <output key={entries[0].id} className="preview-banner">
-          {entries[0].text}
+      <div className="preview-phone">
+        {children}
+        {widget && <WidgetGallery services={services} widgetStyle={widget} sizes={widgetSizes} />}
+      </div>
+      {bannerEntry && (
+        <output key={bannerEntry.id} className="preview-banner">
+          {bannerEntry.text}
         </output>
       )}
       <aside className="preview-panel">
@@ -30,6 +43,12 @@ export default function PreviewFrame({ children }) {
         <nav>{Object.keys(SCENARIOS).map((name) => createLink("scenario", name))}</nav>
         <h2>Device language</h2>
         <nav>{["el", "en"].map((language) => createLink("language", language))}</nav>
+        {hasHomeScreen && (
+          <>
+            <h2>Widgets (approximation)</h2>
+            <HomeScreen services={services} />
+          </>
+        )}
         <h2>Phone activity</h2>
         {entries.length === 0 && <p>Calls, messages and shared files appear here.</p>}
         {entries.map(({ id, text }) => (

@@ -42,6 +42,40 @@
   }
 }
 
+.wallpaper {
+  display: flex;
+  flex-wrap: wrap;
+  align-content: flex-start;
+  gap: 12px;
+  padding: 12px;
+  border-radius: 24px;
+  background: linear-gradient(160deg, #3b5670, #1d2733);
+}
+.widget-gallery {
+  position: absolute;
+  inset: 0;
+  border-radius: 0;
+  overflow: auto;
+}
+.widget,
+.widget * {
+  flex: none;
+  text-align: left;
+}
+.widget-layout {
+  display: flex;
+  max-width: 100%;
+  overflow: hidden;
+}
+.widget-text {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  max-width: 100%;
+  overflow: hidden;
+  white-space: pre-line;
+  overflow-wrap: anywhere;
+}
+
 @media (min-width: 760px) {
   .preview {
     align-items: center;

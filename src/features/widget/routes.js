@@ -1,1 +1,3 @@
-export default {};
+import WidgetStyleScreen from "./screens/WidgetStyleScreen";
+
+export default { WidgetStyle: WidgetStyleScreen };

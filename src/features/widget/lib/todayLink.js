@@ -1,0 +1,2 @@
+/** What a tap on the widget opens. */
+export const TODAY_LINK = "rodi://today";
