@@ -11,7 +11,7 @@ const MAX_KEY_COUNT = 32;
 
 /** Returns a trie of the spellings, in which children are indexed by character code. */
 function buildSpellingTrie() {
-  const root = { children: [], readings: [""] };
+  const root = { children: [], readings: [] };
   for (const [spelling, readings] of Object.values(soundsBySpelling).flatMap(Object.entries)) {
     let node = root;
     for (const character of spelling) {
@@ -24,6 +24,11 @@ function buildSpellingTrie() {
 
 const ROOT_NODE = buildSpellingTrie();
 const WORD_START_NODE = ROOT_NODE.children["^".charCodeAt(0)];
+
+/** A character that the table lacks is its own sound. `character` is undefined after the word. */
+function createUnlistedNode(character) {
+  return character === undefined ? ROOT_NODE : { children: [], readings: [character] };
+}
 
 function appendReadings(keys, sharedSounds, readings) {
   const readingCount = keys.length * readings.length > MAX_KEY_COUNT ? 1 : readings.length;
@@ -47,7 +52,8 @@ export function listPhoneticKeys(normalizedWord) {
   let node = WORD_START_NODE;
 
   // The extra pass, with no character, completes the last spelling.
-  for (let index = 0; index <= normalizedWord.length; index++) {
+  const { length } = normalizedWord;
+  for (let index = 0; index <= length; index++) {
     const characterCode = normalizedWord.charCodeAt(index) || 0;
     const longerSpellingNode = node.children[characterCode];
     if (longerSpellingNode !== undefined) {
@@ -56,19 +62,23 @@ export function listPhoneticKeys(normalizedWord) {
     }
 
     const { readings } = node;
+    const sound = readings[0];
     // A doubled letter sounds like a single one.
-    if (readings[0] !== previousSound) {
-      previousSound = readings[0];
+    if (sound !== previousSound) {
+      previousSound = sound;
       if (readings.length === 1) {
-        sharedSounds += previousSound;
+        sharedSounds += sound;
       } else {
         keys = appendReadings(keys, sharedSounds, readings);
         sharedSounds = "";
       }
     }
-    node = ROOT_NODE.children[characterCode] ?? { children: [], readings: [normalizedWord[index]] };
+    node = ROOT_NODE.children[characterCode] ?? createUnlistedNode(normalizedWord[index]);
   }
-  return appendReadings(keys, sharedSounds, ROOT_NODE.readings);
+  for (let keyIndex = 0; keyIndex < keys.length; keyIndex++) {
+    keys[keyIndex] += sharedSounds;
+  }
+  return keys;
 }
 
 /** Returns the likeliest key of `normalizedWord`. */

@@ -3,11 +3,11 @@ import { findDerivedName } from "./derivedForms";
 import { isGenitive } from "./grammaticalCases";
 import { findNamesBySound } from "./phoneticSpellings";
 
-function findListedNames(word, englishNamesEnabled) {
+function findListedNames(word) {
   const { entriesBySpelling, entriesByEnglishName, entriesByLatinName } = getNameIndex();
   return (
     entriesBySpelling.get(word.spelling) ??
-    (englishNamesEnabled ? entriesByEnglishName.get(word.spelling) : undefined) ??
+    entriesByEnglishName.get(word.spelling) ??
     findNamesBySound(word) ??
     entriesByLatinName.get(word.spelling)
   );
@@ -18,7 +18,11 @@ function findListedNames(word, englishNamesEnabled) {
  * a possible genitive and a form derived by rule are tentative: context can rule them out.
  */
 export function findName(word, englishNamesEnabled) {
-  const entries = findListedNames(word, englishNamesEnabled);
+  // "Nick" and "Matthew" would otherwise still match by their sound.
+  if (!englishNamesEnabled && getNameIndex().entriesByEnglishName.has(word.spelling)) {
+    return null;
+  }
+  const entries = findListedNames(word);
   if (entries !== undefined) {
     return { word, entries, isTentative: isRareName(entries[0]) || isGenitive(word, entries[0]) };
   }
