@@ -3,20 +3,28 @@ import { encodeBirthday } from "../../src/features/birthdays/lib/birthdayTuple";
 
 const TIMESTAMP = "2025-01-01T09:00:00.000Z";
 
-/** Returns a valid version 4 UUID that ends in `index`. */
+/** Returns a whole record, whose id ends in `index`. `fields` needs `name`, `day` and `month`. */
+export function createBirthday(index, fields) {
+  return {
+    id: createBirthdayId(index),
+    year: null,
+    phone: null,
+    contactId: null,
+    contactFingerprint: null,
+    nameDayId: null,
+    isFavorite: false,
+    createdAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
+    ...fields,
+  };
+}
+
 export function createBirthdayId(index) {
   return `00000000-0000-4000-8000-${String(index).padStart(12, "0")}`;
 }
 
-/** Returns the `storedEntries` of the fake storage. A birthday needs only `name`, `day` and `month`. */
+/** Returns the `storedEntries` of the fake storage for a list of `createBirthday` fields. */
 export function createBirthdayEntries(birthdays) {
-  const tuples = birthdays.map((birthday, index) =>
-    encodeBirthday({
-      id: createBirthdayId(index),
-      createdAt: TIMESTAMP,
-      updatedAt: TIMESTAMP,
-      ...birthday,
-    }),
-  );
+  const tuples = birthdays.map((fields, index) => encodeBirthday(createBirthday(index, fields)));
   return { [storedBirthdays.key]: JSON.stringify({ formatVersion: 1, value: tuples }) };
 }

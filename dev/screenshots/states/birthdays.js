@@ -1,21 +1,6 @@
 const { openTab, pressButton } = require("../../browser/actions");
 
 const LONG_NAME = "Κωνσταντίνος-Αλέξανδρος Παπακωνσταντινόπουλος του Χαραλάμπου";
-const CONTACTS = [
-  ["Αλέξης Παπαδήμου", { day: 5, month: 1, year: 1985 }],
-  ["Ελένη Δήμου", { day: 17, month: 1, year: 1990 }],
-  ["Irini Lazarou", { day: 29, month: 2, year: 1604 }],
-  ["Μαρίνα Σταματίου", { day: 14, month: 2, year: 1961 }],
-  ["Χρήστος Μαυρίκου", { day: 23, month: 9, year: 2001 }],
-].map(([displayName, birthday], index) => ({
-  id: `sample-${index}`,
-  givenName: displayName,
-  familyName: "",
-  displayName,
-  phoneNumbers: [{ number: `690 000 010${index + 1}`, label: "mobile" }],
-  photoUri: null,
-  birthday,
-}));
 
 function openList(page, strings) {
   return openTab(page, strings.common.tabs.Birthdays);
@@ -59,10 +44,6 @@ function editSample(page) {
   return page.getByRole("button", { name: "Σοφία Λάμπρου" }).click({ delay: 800 });
 }
 
-function setContacts(page) {
-  return page.evaluate((contacts) => globalThis.services.contacts.setContacts(contacts), CONTACTS);
-}
-
 async function damageStorage(page, strings) {
   await page.evaluate(() => globalThis.services.storage.setItem("birthdays", "{"));
   await page.reload();
@@ -77,8 +58,6 @@ function createState(name, steps, parameters) {
   }
   return { name, parameters, open };
 }
-
-const waitForChecklist = (page) => page.getByRole("checkbox", { name: "Irini" }).waitFor();
 
 module.exports = [
   createState("birthdays", []),
@@ -102,7 +81,8 @@ module.exports = [
   createState("birthday-form-errors", [createFillStep("", "32", "2099"), saveForm]),
   createState("birthday-form-edit", [editSample]),
   createState("birthday-form-discard", [createFillStep("Μαρία", "5", ""), leaveScreen]),
-  createState("birthday-contacts", [setContacts, openContactPreview, waitForChecklist]),
+  createState("birthday-contacts", [openContactPreview]),
+  createState("birthday-contacts-failing", [openContactPreview], { failing: "contacts" }),
   createState("birthday-contacts-none", [openContactPreview], { scenario: "busy" }),
   createState("birthday-contacts-denied", [openContactPreview], { scenario: "denied" }),
 ];

@@ -1,17 +1,15 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 
 import Button from "../../../shared/components/Button";
+import { useFormExit } from "../../../shared/hooks/useFormExit";
 import { useI18n } from "../../../shared/providers/I18nProvider";
-import { showDialog } from "../../../shared/stores/dialogStore";
 import { useBirthdayActions } from "../hooks/useBirthdayActions";
 import { useBirthdayForm } from "../hooks/useBirthdayForm";
 import BirthdayFields from "./BirthdayFields";
 
 /** @prop {object} [initialBirthday] The stored record to edit. Without it the form adds one. */
 export default function BirthdayForm({ initialBirthday }) {
-  const navigation = useNavigation();
   const { strings } = useI18n();
   // The form outlives a deleted record until the screen has closed.
   const [birthday] = useState(initialBirthday);
@@ -20,21 +18,11 @@ export default function BirthdayForm({ initialBirthday }) {
   const scrollViewRef = useRef(null);
   const offsetByFieldRef = useRef(new Map());
 
-  usePreventRemove(form.isDirty && !isSuccess, ({ data }) =>
-    showDialog({
-      title: strings.birthdays.form.discardTitle,
-      message: strings.birthdays.form.discardMessage,
-      confirmLabel: strings.birthdays.form.discard,
-      cancelLabel: strings.birthdays.form.keepEditing,
-      onConfirm: () => navigation.dispatch(data.action),
-    }),
-  );
-
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation]);
+  useFormExit({
+    isDirty: form.isDirty,
+    isSaved: isSuccess,
+    discardDialog: strings.birthdays.form.discardDialog,
+  });
 
   function storeOffset(fieldNames, { nativeEvent }) {
     fieldNames.forEach((fieldName) =>

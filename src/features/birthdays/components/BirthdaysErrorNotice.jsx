@@ -1,25 +1,19 @@
-import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
 
-import Notice from "../../../shared/components/Notice";
 import { useI18n } from "../../../shared/providers/I18nProvider";
+import ReadErrorNotice from "../../greetings/components/ReadErrorNotice";
 import { useStoredBirthdaysQuery } from "../queries/birthdayQueries";
 
 /** Renders nothing unless the last read of the stored birthdays failed. */
 export default function BirthdaysErrorNotice({ className }) {
-  const navigation = useNavigation();
   const { strings } = useI18n();
-  if (!useStoredBirthdaysQuery().isError) {
+  const query = useStoredBirthdaysQuery();
+  if (!query.isError) {
     return null;
   }
   return (
-    <Notice
-      isError
-      className={className}
-      message={strings.birthdays.readFailedTitle}
-      action={{
-        label: strings.birthdays.recoverData,
-        onPress: () => navigation.navigate("DataRecovery"),
-      }}
-    />
+    <View className={className}>
+      <ReadErrorNotice query={query} message={strings.birthdays.readFailedTitle} />
+    </View>
   );
 }

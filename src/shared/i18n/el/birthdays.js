@@ -41,10 +41,12 @@ export default {
     addNameDay: (nameDay) => `Προσθήκη γιορτής: ${nameDay}`,
     saved: "Τα γενέθλια αποθηκεύτηκαν",
     deleted: (name) => `Διαγράφηκε: ${name}`,
-    discardTitle: "Να απορριφθούν οι αλλαγές;",
-    discardMessage: "Όσα συμπλήρωσες δεν έχουν αποθηκευτεί.",
-    discard: "Απόρριψη",
-    keepEditing: "Συνέχεια επεξεργασίας",
+    discardDialog: {
+      title: "Να απορριφθούν οι αλλαγές;",
+      message: "Όσα συμπλήρωσες δεν έχουν αποθηκευτεί.",
+      confirmLabel: "Απόρριψη",
+      cancelLabel: "Συνέχεια επεξεργασίας",
+    },
   },
   errors: {
     name: {

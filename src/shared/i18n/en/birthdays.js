@@ -41,10 +41,12 @@ export default {
     addNameDay: (nameDay) => `Add name day ${nameDay}`,
     saved: "Birthday saved",
     deleted: (name) => `Deleted: ${name}`,
-    discardTitle: "Discard your changes?",
-    discardMessage: "What you entered hasn’t been saved.",
-    discard: "Discard",
-    keepEditing: "Keep editing",
+    discardDialog: {
+      title: "Discard your changes?",
+      message: "What you entered hasn’t been saved.",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep editing",
+    },
   },
   errors: {
     name: {
