@@ -23,3 +23,16 @@ test("reveals the remaining celebrants of a busy day", async () => {
   await pressButton("+3 more");
   expect(screen.getAllByText(/^Giannis \d$/)).toHaveLength(9);
 });
+
+test("opens Name Detail from a name in a row", async () => {
+  await renderApp({ date: "2027-01-15" });
+  await openTab("Upcoming");
+  await pressButton("Thanasis");
+  expect(screen.getByText("18 January 2027")).toBeOnTheScreen();
+});
+
+test("heads each row with its full date for screen readers", async () => {
+  await renderApp({ date: "2027-01-15" });
+  await openTab("Upcoming");
+  expect(screen.getByRole("heading", { name: "Today, Friday 15 January" })).toBeOnTheScreen();
+});

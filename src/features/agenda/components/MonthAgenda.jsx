@@ -10,6 +10,7 @@ import { getMonthRange, getOffsetMonthStart } from "../lib/monthGrid";
 import MarkerLegend from "./MarkerLegend";
 import MonthGrid from "./MonthGrid";
 import MonthToolbar from "./MonthToolbar";
+import ReadErrorNotices from "./ReadErrorNotices";
 import SelectedDayPanel from "./SelectedDayPanel";
 import SwipeArea from "./SwipeArea";
 
@@ -42,6 +43,7 @@ export default function MonthAgenda({ initialDate = null }) {
       renderItem={({ item }) => <CelebrantRow celebrant={item} />}
       ListHeaderComponent={
         <View>
+          <ReadErrorNotices />
           <MonthToolbar
             monthStart={startDate}
             onSelectMonth={selectMonth}

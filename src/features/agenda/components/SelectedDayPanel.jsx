@@ -40,6 +40,7 @@ export default function SelectedDayPanel({ day }) {
       <NameChips
         key={day.date}
         names={listAllNames(day.nameDays, language)}
+        year={getYear(day.date)}
         initialCount={INITIAL_NAME_COUNT}
       />
     </View>

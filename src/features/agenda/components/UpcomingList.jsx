@@ -8,6 +8,7 @@ import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useLocalDay } from "../../../shared/providers/LocalDayProvider";
 import { useAgenda } from "../hooks/useAgenda";
 import AgendaDayRow from "./AgendaDayRow";
+import ReadErrorNotices from "./ReadErrorNotices";
 
 const DAY_COUNT = 30;
 
@@ -34,6 +35,7 @@ export default function UpcomingList() {
       data={days}
       keyExtractor={(day) => day.date}
       renderItem={renderDay}
+      ListHeaderComponent={ReadErrorNotices}
       ItemSeparatorComponent={Divider}
       contentContainerClassName="px-margin pb-4"
     />

@@ -5,6 +5,7 @@ import Notice from "../../../shared/components/Notice";
 import { formatFullDate } from "../../../shared/i18n/formatDate";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import NameChips from "../../agenda/components/NameChips";
+import ReadErrorNotices from "../../agenda/components/ReadErrorNotices";
 import { createDayName, removeRepeatedLabels } from "../../agenda/lib/dayNames";
 import { getAllSaintsDate } from "../../calendar/lib/nameDays";
 import { suggestNameDays } from "../../calendar/lib/searchNameDays";
@@ -26,6 +27,7 @@ export default function NoResults({ query, period }) {
       >
         <NameChips names={suggestions} year={period.year} className="justify-center" />
       </EmptyState>
+      <ReadErrorNotices />
       <Notice message={strings.search.allSaints(formatFullDate(allSaintsDate, language))} />
     </View>
   );

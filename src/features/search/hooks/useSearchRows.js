@@ -2,7 +2,6 @@ import { useMemo, useState } from "react";
 
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { listSearchRows } from "../lib/searchRows";
-import { createPopularNamesSection, listSearchSections } from "../lib/searchSections";
 import { useSearchIndex } from "./useSearchIndex";
 
 const NO_PAGES = {};
@@ -13,22 +12,15 @@ export function useSearchRows(query, period) {
   const { searchIndex, isLoading } = useSearchIndex();
   const [paging, setPaging] = useState(null);
   const pageCountByType = paging?.query === query ? paging.pageCountByType : NO_PAGES;
-
-  const sections = useMemo(() => {
-    if (query === "") {
-      return [createPopularNamesSection(period)];
-    }
-    return searchIndex ? listSearchSections(query, searchIndex) : [];
-  }, [query, period, searchIndex]);
+  const rows = useMemo(
+    () => listSearchRows({ query, searchIndex, pageCountByType, period, language }),
+    [query, searchIndex, pageCountByType, period, language],
+  );
 
   function showNextPage(sectionType) {
     const pageCount = (pageCountByType[sectionType] ?? 0) + 1;
     setPaging({ query, pageCountByType: { ...pageCountByType, [sectionType]: pageCount } });
   }
 
-  return {
-    rows: listSearchRows({ sections, pageCountByType, period, language }),
-    isLoading,
-    showNextPage,
-  };
+  return { rows, isLoading, showNextPage };
 }

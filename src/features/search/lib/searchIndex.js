@@ -39,6 +39,18 @@ function* createOccasionFilters(people, listOccasions) {
   return filters;
 }
 
+/** Stops at the chunk that brings the count of matches to `minCount`. */
+function filterChunks(chunkFilters, query, minCount) {
+  const matches = [];
+  for (const filterChunk of chunkFilters) {
+    matches.push(...filterChunk(query));
+    if (matches.length >= minCount) {
+      break;
+    }
+  }
+  return matches;
+}
+
 /**
  * Indexes the calendar and the user's people, and yields after each chunk so that the caller can
  * handle input in between. Returns `{ filterHolidays, filterWorldDays, filterOccasions }`.
@@ -56,6 +68,6 @@ export function* buildSearchIndex({ contactLinks, birthdays, year }) {
   return {
     filterHolidays: createTitleFilter(listPublicHolidays(year)),
     filterWorldDays: createTitleFilter(listWorldDays(year)),
-    filterOccasions: (query) => occasionFilters.flatMap((filterChunk) => filterChunk(query)),
+    filterOccasions: (query, minCount) => filterChunks(occasionFilters, query, minCount),
   };
 }

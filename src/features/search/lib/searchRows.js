@@ -1,14 +1,25 @@
 import { createSearchResult } from "./searchResults";
+import { createPopularNamesSection, listSearchSections } from "./searchSections";
 
 const COLLAPSED_RESULT_COUNT = 4;
 const PAGE_SIZE = 50;
 
+function listSections({ query, searchIndex, pageCountByType, period }) {
+  if (query === "") {
+    return [createPopularNamesSection(period)];
+  }
+  // One match beyond the visible ones tells that there is a further page.
+  const minPeopleCount = (1 + (pageCountByType.people ?? 0)) * PAGE_SIZE + 1;
+  return searchIndex ? listSearchSections(query, searchIndex, minPeopleCount) : [];
+}
+
 /**
- * Flattens `sections` into the rows of one list: `{ key, kind, sectionType, result? }`, where `kind`
- * is "header", "result" or "more". Each of several sections starts with a few results, so that
- * all are within reach. `pageCountByType` holds the pages that were added to each section.
+ * Returns the rows of the result list: `{ key, kind, sectionType, result? }`, where `kind` is
+ * "header", "result" or "more". Each of several sections starts with a few results, so that all
+ * are within reach. `pageCountByType` holds the pages that were added to each section.
  */
-export function listSearchRows({ sections, pageCountByType, period, language }) {
+export function listSearchRows({ query, searchIndex, pageCountByType, period, language }) {
+  const sections = listSections({ query, searchIndex, pageCountByType, period });
   const initialCount = sections.length === 1 ? PAGE_SIZE : COLLAPSED_RESULT_COUNT;
   return sections.flatMap(({ type: sectionType, matches }) => {
     const visibleCount = initialCount + (pageCountByType[sectionType] ?? 0) * PAGE_SIZE;

@@ -6,18 +6,26 @@ import { getFeastDate } from "./occurrenceDate";
 
 const MIN_POPULAR_NAME_POPULARITY = 85;
 
-/** Returns `{ type, matches }` for each kind of result that `query` finds, in display order. */
-export function listSearchSections(query, searchIndex) {
-  if (listQueryWords(query).length === 0) {
+/**
+ * Returns `{ type, matches }` for each kind of result that `query` finds, in display order.
+ * The search of the user's people may stop once it has `minPeopleCount` matches.
+ */
+export function listSearchSections(query, searchIndex, minPeopleCount) {
+  const wordCount = listQueryWords(query).length;
+  if (wordCount === 0) {
     return [];
   }
-  return [
-    { type: "names", matches: searchNameDays(query) },
-    { type: "people", matches: searchIndex.filterOccasions(query) },
+  const nameSection = { type: "names", matches: searchNameDays(query) };
+  const otherSections = [
+    { type: "people", matches: searchIndex.filterOccasions(query, minPeopleCount) },
     { type: "holidays", matches: searchIndex.filterHolidays(query) },
     { type: "feasts", matches: searchFeasts(query) },
     { type: "worldDays", matches: searchIndex.filterWorldDays(query) },
-  ].filter(({ matches }) => matches.length > 0);
+  ];
+  // A name matches one word of a query such as «Μεγάλη Παρασκευή», and the rest match every word.
+  const sections =
+    wordCount === 1 ? [nameSection, ...otherSections] : [...otherSections, nameSection];
+  return sections.filter(({ matches }) => matches.length > 0);
 }
 
 /** The section for an empty query: the most common names, by their date in `period`. */
