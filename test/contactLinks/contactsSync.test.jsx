@@ -77,6 +77,16 @@ test.each([
   expect(screen.getByText("Μαμά")).toBeOnTheScreen();
 });
 
+test("reads the contacts again when permission returns", async () => {
+  const { contacts } = await renderWithLinkedMother();
+  contacts.setPermission("denied");
+  await returnToApp();
+  contacts.setContacts([createPerson(9, "Μαρία Παππά")]);
+  contacts.setPermission("granted");
+  await returnToApp();
+  expect(screen.getByText("Μαρία Παππά")).toBeOnTheScreen();
+});
+
 test("leaves an ignored contact off Today", async () => {
   await renderWithLinkedMother({
     date: "2027-12-12",

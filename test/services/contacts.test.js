@@ -10,8 +10,6 @@ jest.mock("expo-contacts", () => ({
   getPermissionsAsync: jest.fn(),
 }));
 
-jest.mock("react-native", () => ({ Platform: {} }));
-
 const EMPTY_DETAILS = {
   id: "1",
   fullName: null,
@@ -72,7 +70,7 @@ test("presents the system's access picker", async () => {
 
 describe("birthdays on iOS", () => {
   beforeEach(() => {
-    Platform.OS = "ios";
+    jest.replaceProperty(Platform, "OS", "ios");
     Contact.getAllDetails.mockResolvedValue([
       { id: "A", birthday: { day: 5, month: 3, year: 1604 } },
       { id: "B", birthday: { day: 6, month: 12 } },
@@ -97,7 +95,7 @@ describe("birthdays on Android", () => {
   const birthday = { label: "birthday", date: { day: 5, month: 3, year: 1990 } };
 
   beforeEach(() => {
-    Platform.OS = "android";
+    jest.replaceProperty(Platform, "OS", "android");
   });
 
   test("takes the date that is labelled as a birthday", async () => {

@@ -25,7 +25,10 @@ async function openContact(page, strings, displayName) {
 async function searchNames(page, strings, query) {
   await openContact(page, strings, "Κουμπάρος");
   await pressButton(page, strings.chooseFeast);
-  await page.getByRole("searchbox", { name: strings.searchNames }).fill(query);
+  const searchField = page.getByRole("searchbox", { name: strings.searchNames });
+  // A click waits until the sheet has stopped moving.
+  await searchField.click();
+  await searchField.fill(query);
 }
 
 module.exports = [
@@ -48,7 +51,7 @@ module.exports = [
   createState("contacts-denied", { parameters: { contactsPermission: "denied" } }),
   createState("contacts-blocked", { parameters: { scenario: "denied" } }),
   createState("contacts-limited", {
-    parameters: { platform: "ios", contactsPermission: "limited" },
+    parameters: { contactsPermission: "limited" },
   }),
   createState("contacts-none", { parameters: { scenario: "empty" } }),
   createState("contacts-failing", { parameters: { scenario: "failing" } }),

@@ -23,6 +23,8 @@ function useRefetchOnContactsChange() {
 
   useEffect(() => {
     if (!canSubscribe) {
+      // Changes go unnoticed without permission, so the next grant must read again.
+      queryClient.invalidateQueries({ queryKey: contactKeys.addressBook, refetchType: "none" });
       return undefined;
     }
     let timer;

@@ -1,4 +1,4 @@
-const CHUNK_SIZE = 400;
+const CHUNK_SIZE = 250;
 
 export function splitIntoChunks(items) {
   return Array.from({ length: Math.ceil(items.length / CHUNK_SIZE) }, (_, chunkIndex) =>

@@ -1,3 +1,4 @@
+import { memoizeByWord } from "../../../shared/lib/text/memoizeByWord";
 import { normalizeText } from "../../../shared/lib/text/normalizeText";
 
 const MAX_NUMBER_COUNT = 4;
@@ -18,7 +19,7 @@ function hashText(text) {
 }
 
 /** Returns the same key for every case, accent and word order of a name. */
-export function getNameKey(displayName) {
+function getNameKey(displayName) {
   return (normalizeText(displayName).match(/[^\s,]+/g) ?? []).sort().join(" ");
 }
 
@@ -28,8 +29,10 @@ export function getNumberKey({ number }) {
   return digits.slice(-SIGNIFICANT_DIGIT_COUNT) || number;
 }
 
+const hashName = memoizeByWord((displayName) => hashText(getNameKey(displayName)));
+
 export function getNameHash({ displayName }) {
-  return hashText(getNameKey(displayName));
+  return hashName(displayName);
 }
 
 export function listNumberHashes({ phoneNumbers = [] }) {

@@ -1,6 +1,6 @@
 import { groupBy } from "../../../shared/lib/groupBy";
 import { mapInChunks } from "./chunks";
-import { getNameKey, getNumberKey } from "./contactFingerprint";
+import { getNameHash, getNumberKey } from "./contactFingerprint";
 
 function mergeContacts([contact, ...duplicates]) {
   if (duplicates.length === 0 && contact.phoneNumbers.length < 2) {
@@ -30,9 +30,9 @@ export async function mergeDuplicates(contacts) {
   }
 
   function registerContact(contact) {
-    const nameKey = getNameKey(contact.displayName);
+    const nameHash = getNameHash(contact);
     for (const phoneNumber of contact.phoneNumbers) {
-      const key = `${nameKey}\n${getNumberKey(phoneNumber)}`;
+      const key = `${nameHash}\n${getNumberKey(phoneNumber)}`;
       const original = findOriginal(contactByKey.get(key) ?? contact);
       if (original !== findOriginal(contact)) {
         originalByDuplicate.set(findOriginal(contact), original);

@@ -62,7 +62,7 @@ export default {
       message: "Άνοιξε μια επαφή για να διαλέξεις εσύ τη γιορτή της.",
     },
   },
-  searchContacts: "Αναζήτηση επαφής",
+  searchContacts: "Βρες μια επαφή",
   closeSearch: "Κλείσιμο αναζήτησης",
   unmatched: "Χωρίς αντιστοίχιση",
   ignoredContact: "Κρυφή επαφή",
@@ -96,7 +96,7 @@ export default {
 
   chooseContact: "Διάλεξε επαφή",
   noNumber: "Χωρίς αριθμό",
-  searchNames: "Αναζήτηση ονόματος",
+  searchNames: "Βρες ένα όνομα",
   noNames: {
     title: "Δεν βρέθηκε γιορτή.",
     message: "Δοκίμασε το βαφτιστικό όνομα, με ελληνικά ή λατινικά γράμματα.",
