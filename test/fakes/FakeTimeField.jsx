@@ -4,6 +4,9 @@ import { TextInput, View } from "react-native";
 import IconButton from "../../src/shared/components/IconButton";
 import { padTwoDigits } from "../../src/shared/lib/dates";
 
+// Tailwind generates only the classes that occur in src/.
+const INPUT_STYLE = { width: 96 };
+
 /** A number from 0 to below `valueCount`, typed or stepped. */
 export default function FakeTimeField({ label, value, valueCount, onChange }) {
   const [typedText, setTypedText] = useState(null);
@@ -31,7 +34,8 @@ export default function FakeTimeField({ label, value, valueCount, onChange }) {
         value={typedText ?? padTwoDigits(value)}
         onChangeText={changeText}
         onBlur={() => setTypedText(null)}
-        className="w-24 rounded-button bg-accentSubtle py-3 text-center font-bold text-display text-accent"
+        style={INPUT_STYLE}
+        className="rounded-button bg-accentSubtle py-3 text-center font-bold text-display text-accent"
       />
       <IconButton icon="chevron-down" label={`${label} −1`} onPress={() => stepValue(-1)} />
     </View>

@@ -1,5 +1,6 @@
 import PreferenceRow from "../../../shared/components/preferences/PreferenceRow";
-import { countDaysBetween } from "../../../shared/lib/dates";
+import { formatFullDate } from "../../../shared/i18n/formatDate";
+import { countDaysBetween, getYear } from "../../../shared/lib/dates";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useLocalDay } from "../../../shared/providers/LocalDayProvider";
 import { formatReminderDay } from "../lib/formatReminderDay";
@@ -22,7 +23,11 @@ export default function NextReminderRow() {
       return strings.reminders.noNextReminder;
     }
     const { date, time } = scheduleStatus.nextReminder;
-    return `${formatReminderDay(date, countDaysBetween(currentDate, date), language)}, ${time}`;
+    const day =
+      getYear(date) === getYear(currentDate)
+        ? formatReminderDay(date, countDaysBetween(currentDate, date), language)
+        : formatFullDate(date, language);
+    return `${day}, ${time}`;
   }
 
   return (

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 
+import { useOpenTodayOnTap } from "../../../shared/hooks/useOpenTodayOnTap";
 import { hasAccess } from "../../../shared/lib/permissions";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useLocalDay } from "../../../shared/providers/LocalDayProvider";
@@ -7,7 +8,6 @@ import { useServices } from "../../../shared/providers/ServicesProvider";
 import { useSettingsQuery } from "../../../shared/settings/settingsQueries";
 import { useNotificationsPermissionQuery } from "../queries/notificationQueries";
 import { useRescheduleMutation, useScheduleStatus } from "../queries/scheduleQueries";
-import { useOpenTodayOnTap } from "./useOpenTodayOnTap";
 import { useReminderPeople } from "./useReminderPeople";
 
 /** Lets the screen render first, and joins the queries that settle together into one run. */
@@ -70,7 +70,8 @@ function useRescheduleAfterDelivery() {
 
 /** Keeps the scheduled notifications current and handles taps. Mount it once, beside the navigator. */
 export function useReminderSync() {
+  const { notifications } = useServices();
   useRescheduleOnChange();
   useRescheduleAfterDelivery();
-  useOpenTodayOnTap();
+  useOpenTodayOnTap(notifications.subscribeToTaps);
 }
