@@ -9,7 +9,7 @@ const PICKER_IMAGE_PATH = path.resolve(__dirname, "../../assets/widget-preview.p
 const SIZES_BY_STYLE = { A: "168x168", B: "350x140" };
 const MATCHING_DURATION_MS = 2000;
 const TRANSPARENT_PAGE_CSS =
-  "html, body { background: none } body * { visibility: hidden } .widget * { visibility: visible }";
+  "html, body { background: none } body * { visibility: hidden } .widget, .widget * { visibility: visible }";
 
 async function exportImage(browser, widgetStyle, language, colorScheme) {
   const { page } = await browser.openApp(

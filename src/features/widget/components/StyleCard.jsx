@@ -16,7 +16,7 @@ export default function StyleCard({ widgetStyle, isSelected, onPress }) {
       aria-checked={isSelected}
       aria-label={`${name}. ${description}`}
       onPress={onPress}
-      className={`gap-3 rounded-card border-2 bg-surface p-3.5 ${isSelected ? "border-accent" : "border-surface"}`}
+      className={`gap-3 rounded-card border-2 bg-surface p-4 ${isSelected ? "border-accent" : "border-surface"}`}
     >
       <StyleImage widgetStyle={widgetStyle} />
       <View>

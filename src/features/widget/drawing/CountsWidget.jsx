@@ -21,8 +21,8 @@ const LAYOUTS = [
 const PADDING_LEFT = 16;
 const PADDING_RIGHT = 6;
 const MASCOT_ASPECT_RATIO = 240 / 200;
-/** The task cannot measure text. This is the average width of a character in a wide line of names. */
-const CHARACTER_WIDTH = 9.8;
+/** The task cannot measure text. No line of names averages more dp per character than this. */
+const CHARACTER_WIDTH = 11;
 
 /** Style B: the date, the names, and the number of the user's people who celebrate. */
 export default function CountsWidget({ content, size, theme }) {

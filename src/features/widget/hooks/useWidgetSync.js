@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from "react";
+import { useCallback, useEffect, useRef } from "react";
 
 import { useOpenTodayOnTap } from "../../../shared/hooks/useOpenTodayOnTap";
 import { useServices } from "../../../shared/providers/ServicesProvider";
@@ -10,15 +10,16 @@ import { useWidgetContent } from "./useWidgetContent";
 export function useWidgetSync() {
   const { widgets } = useServices();
   const { mutate: drawWidgets } = useDrawWidgetsMutation();
-  // As JSON, equal content is an equal dependency.
-  const contentJson = JSON.stringify(useWidgetContent());
+  const content = useWidgetContent();
+  const drawnJsonRef = useRef(null);
 
   useEffect(() => {
-    const content = JSON.parse(contentJson);
-    if (widgets.isSupported && content) {
+    const contentJson = JSON.stringify(content);
+    if (widgets.isSupported && content && contentJson !== drawnJsonRef.current) {
+      drawnJsonRef.current = contentJson;
       drawWidgets(content);
     }
-  }, [widgets, drawWidgets, contentJson]);
+  }, [widgets, drawWidgets, content]);
 
   // A tap that launches the app needs no listener, because Today is the first screen.
   const subscribeToTaps = useCallback(
