@@ -1,12 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTime, openTab, pressButton } from "../helpers/actions";
+import { advanceTime, openTab, pressButton, returnToApp } from "../helpers/actions";
 import { renderApp } from "../helpers/renderApp";
 import { selectYear } from "../search/searchActions";
 
 async function renderHolidays(date) {
-  await renderApp({ date });
+  const services = await renderApp({ date });
   await openTab("Holidays");
+  return services;
 }
 
 async function selectWorldDays() {
@@ -26,6 +27,14 @@ test.each([
   await renderHolidays(date);
   await selectYear(lastYear);
   expect(screen.getByRole("button", { name: "Next year" })).toBeDisabled();
+});
+
+test("leaves a selected year once it has ended", async () => {
+  const { clock } = await renderHolidays("2027-12-31");
+  await selectYear(2027);
+  clock.setNow(new Date("2028-01-01T10:00:00Z"));
+  await returnToApp();
+  expect(screen.getByText("Sunday 16 April 2028")).toBeOnTheScreen();
 });
 
 test("marks a long weekend", async () => {

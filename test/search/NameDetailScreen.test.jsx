@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { createContacts } from "../fakes/fakeContacts";
-import { pressButton } from "../helpers/actions";
-import { renderNameDetail } from "./searchActions";
+import { pressButton, pressControl } from "../helpers/actions";
+import { restartApp } from "../helpers/renderApp";
+import { openNameDetail, renderNameDetail } from "./searchActions";
 
 test("shows the Latin and Greek forms of the tapped variant in English", async () => {
   await renderNameDetail("Γεώργιος");
@@ -40,6 +41,19 @@ test("lists a contact after it is linked", async () => {
   await pressButton("Link contact");
   await pressButton(/^Μαμά/);
   expect(screen.getByRole("button", { name: "Μαμά, Your choice" })).toBeOnTheScreen();
+});
+
+test("keeps the main feast when a contact is linked to an extra one again", async () => {
+  const services = await renderNameDetail("Μαρία", { contacts: createContacts(["Maria Gym"]) });
+  await pressButton(/^Maria Gym/);
+  await pressControl("checkbox", /21 Nov/);
+  await restartApp(services);
+  await openNameDetail("Μαρία");
+  await pressButton(/Sunday 21 November 2027/);
+  await pressButton("Link contact");
+  await pressButton(/^Maria Gym/);
+  await pressButton("Back");
+  expect(screen.getByText("Contacts · 1")).toBeOnTheScreen();
 });
 
 test("reports a link that could not be saved", async () => {

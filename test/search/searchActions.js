@@ -14,9 +14,15 @@ export async function renderSearch(query, options) {
   return services;
 }
 
-export async function renderNameDetail(greekName, options) {
-  const services = await renderSearch(greekName, options);
+export async function openNameDetail(greekName) {
+  await pressButton("Search");
+  await typeQuery(greekName);
   await pressButton(new RegExp(` · ${greekName},`));
+}
+
+export async function renderNameDetail(greekName, options) {
+  const services = await renderApp(options);
+  await openNameDetail(greekName);
   return services;
 }
 

@@ -33,7 +33,10 @@ module.exports = [
   {
     name: "name-detail-today",
     parameters: { scenario: "large" },
-    open: createNameOpener("Αντώνης"),
+    async open(page, strings) {
+      await createNameOpener("Αντώνης")(page, strings);
+      await page.getByText(strings.search.nameDetail.automaticLink).first().waitFor();
+    },
   },
   { name: "name-detail-empty", open: createNameOpener("Τριανταφυλλένια") },
   {

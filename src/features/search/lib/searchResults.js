@@ -16,6 +16,16 @@ import { createContactCelebrant, describeOccasion } from "../../greetings/lib/ce
 import { formatNameForms } from "./nameLabels";
 import { getFeastDate, getOccurrenceDate } from "./occurrenceDate";
 
+const holidaysByYear = new Map();
+
+/** A holiday may be moved from the date of its rule, so the date comes from the list of `year`. */
+function getHolidayDate(holiday, year) {
+  if (!holidaysByYear.has(year)) {
+    holidaysByYear.set(year, listPublicHolidays(year));
+  }
+  return holidaysByYear.get(year).find(({ id }) => id === holiday.id).date;
+}
+
 function createNameResult({ nameDay, matchedName }, period, language) {
   return {
     id: nameDay.id,
@@ -50,12 +60,8 @@ function createPersonResult(occasion, period, language) {
 }
 
 function createHolidayResult(holiday, period, language) {
-  const getDateInYear = (year) => listPublicHolidays(year).find(({ id }) => id === holiday.id).date;
-  return {
-    id: holiday.id,
-    title: getTitleLabel(holiday, language),
-    date: getOccurrenceDate(getDateInYear, period),
-  };
+  const date = getOccurrenceDate((year) => getHolidayDate(holiday, year), period);
+  return { id: holiday.id, title: getTitleLabel(holiday, language), date };
 }
 
 function createFeastResult(nameDay, period, language) {
