@@ -3,7 +3,7 @@ import { View } from "react-native";
 import IconButton from "../../../shared/components/IconButton";
 import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
-import { formatWeekdayDate } from "../../../shared/i18n/formatDate";
+import { formatFullDate, formatWeekdayDate } from "../../../shared/i18n/formatDate";
 import { addDays, getYear } from "../../../shared/lib/dates";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 
@@ -12,7 +12,7 @@ export default function DayStepper({ date, currentDate, onChange }) {
   const { language, strings } = useI18n();
   const isToday = date === currentDate;
   const DateContainer = isToday ? View : Touchable;
-  const yearSuffix = getYear(date) === getYear(currentDate) ? "" : ` ${getYear(date)}`;
+  const formatDate = getYear(date) === getYear(currentDate) ? formatWeekdayDate : formatFullDate;
   return (
     <View className="flex-row items-center px-1.5">
       <IconButton
@@ -28,7 +28,7 @@ export default function DayStepper({ date, currentDate, onChange }) {
           className="min-h-touch justify-center"
         >
           <Typography weight="semibold" className="text-center">
-            {formatWeekdayDate(date, language) + yearSuffix}
+            {formatDate(date, language)}
           </Typography>
           {!isToday && (
             <Typography variant="caption" weight="semibold" color="accent" className="text-center">
