@@ -25,7 +25,8 @@ test.each([
   ["ΜΑΜΑ κινητό", "Μαμά"],
   ["Παππούς", "Παππού"],
   ["mpampas", "Μπαμπά"],
-  ["Mum", "Mum"],
+  ["Mum mobile", "Mum"],
+  ["Γιαγιά Cosmote", "Γιαγιά"],
 ])("a Greek greeting calls %s %s", (displayName, expected) => {
   expect(getAddressName({ displayName }, undefined, true)).toBe(expected);
 });
@@ -43,6 +44,7 @@ test.each([
 
 test.each([
   "Μαμά Γιώργου",
+  "Μαμά μπαλέτο",
   "κ. Παπαδόπουλος",
   "Παπαδάκης",
   "Καρράς Γ.",

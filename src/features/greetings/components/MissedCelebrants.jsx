@@ -4,23 +4,26 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import Button from "../../../shared/components/Button";
 import Icon from "../../../shared/components/Icon";
 import ListRow from "../../../shared/components/ListRow";
+import { usePagedItems } from "../../../shared/hooks/usePagedItems";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useUngreetedCelebrants } from "../hooks/useUngreetedCelebrants";
 import CelebrantRow from "./CelebrantRow";
 
-const PAGE_SIZE = 20;
+const INITIAL_ROW_COUNT = 20;
 
 /** A collapsed row of those among yesterday's `celebrants` who were not greeted. */
 export default function MissedCelebrants({ celebrants }) {
   const { greetings } = useI18n().strings;
-  const [visibleCount, setVisibleCount] = useState(0);
+  const [isExpanded, setIsExpanded] = useState(false);
   const missedCelebrants = useUngreetedCelebrants(celebrants) ?? [];
+  const { visibleItems, hiddenCount, showNextPage } = usePagedItems(
+    missedCelebrants,
+    INITIAL_ROW_COUNT,
+  );
   if (missedCelebrants.length === 0) {
     return null;
   }
 
-  const isExpanded = visibleCount > 0;
-  const nextPageSize = Math.min(PAGE_SIZE, missedCelebrants.length - visibleCount);
   return (
     <>
       <ListRow
@@ -30,19 +33,19 @@ export default function MissedCelebrants({ celebrants }) {
         trailing={
           <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={20} color="textSecondary" />
         }
-        onPress={() => setVisibleCount(isExpanded ? 0 : PAGE_SIZE)}
+        onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
         <Animated.View entering={FadeIn.duration(180)}>
-          {missedCelebrants.slice(0, visibleCount).map((celebrant) => (
+          {visibleItems.map((celebrant) => (
             <CelebrantRow key={celebrant.personId} celebrant={celebrant} />
           ))}
-          {nextPageSize > 0 && (
+          {hiddenCount > 0 && (
             <Button
               tone="neutral"
               className="my-2"
-              label={greetings.showMore(nextPageSize)}
-              onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+              label={greetings.showMore(hiddenCount)}
+              onPress={showNextPage}
             />
           )}
         </Animated.View>

@@ -34,7 +34,7 @@ export function useGreetActions({ celebrant, greeting, dialNumber, onDone }) {
   const { mutate: startCall } = useMutation({
     mutationFn: () => linking.openUrl(createCallUrl(dialNumber)),
     onSuccess: finishGreeting,
-    meta: { errorMessage: greetings.callFailed },
+    meta: { errorMessage: greetings.callFailed(dialNumber) },
   });
   const { mutate: openSms } = useMutation({
     mutationFn: () => linking.openUrl(createSmsUrl(dialNumber, greeting, linking.platform)),

@@ -4,7 +4,7 @@ import { hasGreekLetters, transliterateToLatin } from "../../../shared/lib/text/
 import { matchContact } from "../../contacts/lib/matchContact";
 import { parseWord } from "../../contacts/lib/matching/parseWord";
 import { splitIntoWords } from "../../contacts/lib/matching/splitIntoWords";
-import { WORD_ROLES } from "../../contacts/lib/matching/wordRoles";
+import kinshipQualifiers from "../data/kinshipQualifiers.json";
 import kinshipTerms from "../data/kinshipTerms.json";
 import { isForeignName, isSpellingOf } from "./nameWords";
 import { getVocative } from "./vocative";
@@ -54,8 +54,11 @@ function formatUnmatchedName(displayName, isGreekText) {
   }
   const greekTerm = kinshipTerms.greek.find((term) => isSpellingOf(word, term));
   if (greekTerm || kinshipTerms.english.includes(capitalizeWord(word))) {
-    // «Μαμά Γιώργου» is somebody else's mother.
-    if (nextWord !== undefined && !isQualifier(nextWord)) {
+    // «Μαμά σπίτι» is the user's mother; «Μαμά Γιώργου» and «Μαμά μπαλέτο» are not.
+    if (
+      nextWord !== undefined &&
+      !kinshipQualifiers.some((qualifier) => isSpellingOf(nextWord, qualifier))
+    ) {
       return "";
     }
     return formatTypedName(greekTerm && (isGreekText || hasGreekLetters(word)) ? greekTerm : word);
@@ -66,13 +69,6 @@ function formatUnmatchedName(displayName, isGreekText) {
     !isAbbreviated(word, displayName) &&
     nextWord?.length !== 1;
   return mayBeFirstName ? formatTypedName(word) : "";
-}
-
-/** Tells whether `word` names a place or a phone line, as «σπίτι» and "Cosmote" do. */
-function isQualifier(word) {
-  return [WORD_ROLES.description, WORD_ROLES.business, WORD_ROLES.stop].includes(
-    parseWord(word).role,
-  );
 }
 
 function isAbbreviated(word, displayName) {

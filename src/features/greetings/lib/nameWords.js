@@ -17,11 +17,11 @@ export function getWordKey(word) {
   return getPhoneticKey(normalizeText(word));
 }
 
-/** Tells whether `word` is `greekWord` in some spelling, Greeklish included. */
-export function isSpellingOf(word, greekWord) {
+/** Tells whether `word` is `referenceWord` in some spelling, Greeklish included. */
+export function isSpellingOf(word, referenceWord) {
   return (
-    parseWord(word).phoneticKeys.includes(getWordKey(greekWord)) &&
-    !isStressedDifferently(word, greekWord)
+    parseWord(word).phoneticKeys.includes(getWordKey(referenceWord)) &&
+    !isStressedDifferently(word, referenceWord)
   );
 }
 

@@ -14,11 +14,9 @@ export const OCCASIONS = Object.keys(TEMPLATE_SETTING_KEYS);
 
 const PLACEHOLDER = "\\{ *(?:name|[όο]νομα) *\\}";
 const PLACEHOLDER_PATTERN = new RegExp(`(${PLACEHOLDER})`, "gi");
-// The name with the punctuation and the «μου» that belong to it, at the start or further on.
-const ADDRESS_PATTERN = new RegExp(
-  `^${PLACEHOLDER}(?: μου(?=[,!]))?[,! ]*|,? *${PLACEHOLDER}(?: μου(?![ά-ώ]))?`,
-  "gi",
-);
+const ADDRESS = `${PLACEHOLDER}(?: μου(?![ά-ώ]))?`;
+// An address with its punctuation, at the start of the text or further on.
+const ADDRESS_PATTERN = new RegExp(`^${ADDRESS}[,! ]*|,? *${ADDRESS}`, "gi");
 const LABEL_PATTERN = /^[^\s,.!]*(?: [^\s,.!]+){0,2}/;
 
 /** Returns the user's templates for `occasion`, or the built-in ones of `language`. Never empty. */

@@ -33,9 +33,8 @@ export default function GreetingTemplatesScreen() {
         {settingsQuery.isError && (
           <ReadErrorNotice query={settingsQuery} message={labels.unreadable} />
         )}
-        {OCCASIONS.map((occasion) => (
-          <TemplateSection key={occasion} occasion={occasion} />
-        ))}
+        {settingsQuery.data &&
+          OCCASIONS.map((occasion) => <TemplateSection key={occasion} occasion={occasion} />)}
         <Button
           tone="neutral"
           icon="refresh-outline"

@@ -24,7 +24,7 @@ export default {
   shareGreeting: "Share the greeting",
   noNumber: "There’s no phone number for this person. Send your greeting through another app.",
   numberNeedsAccess: "Rodi needs your contacts to find this person’s number.",
-  callFailed: "This phone couldn’t start the call.",
+  callFailed: (number) => `This phone couldn’t call ${number}.`,
   smsFailed: "This phone couldn’t open an SMS. Try Share instead.",
   shareFailed: "Sharing didn’t open. Try again.",
   moreOptions: "More options",
