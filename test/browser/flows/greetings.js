@@ -6,12 +6,12 @@ const { assertVisible, openApp } = require("../preview");
 
 it("greets two people in a row, with two taps each", async (context) => {
   const page = await openApp(context, { language: "el" });
-  for (const name of ["Antonis Karras", "SMS", "Θεία Τόνια", "SMS"]) {
+  for (const name of ["Antonis Karras", "SMS", "Ελένη Δήμου", "SMS"]) {
     await pressButton(page, name);
   }
   await assertVisible(page.getByText("Ευχήθηκες σε 2 από"));
   const urls = await page.evaluate(() => window.services.linking.getOpenedUrls());
-  assert.match(decodeURIComponent(urls.join()), /πολλά, Αντώνη!.*πολλά, Τόνια!/);
+  assert.match(decodeURIComponent(urls.join()), /πολλά, Αντώνη!.*πολλά, Ελένη!/);
 });
 
 it("goes from the Greet sheet to the contact's feasts", async (context) => {
