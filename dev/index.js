@@ -1,5 +1,6 @@
 // NativeWind reads its dark mode setting from this sheet, so it must load first.
 import "../global.css";
+import "./preview/browserCompatibility";
 import "./preview/preview.css";
 
 import { registerRootComponent } from "expo";

@@ -1,4 +1,6 @@
+import { generateBirthdays } from "../benchmark/generateBirthdays";
 import { generateContacts } from "../benchmark/generateContacts";
+import { createBirthdayEntries } from "../test/birthdays/birthdayEntries";
 import { createSampleBirthdayEntries } from "./samples/sampleBirthdays";
 import { createBusyDayContacts, createSampleContacts } from "./samples/sampleContacts";
 
@@ -36,5 +38,8 @@ export const SCENARIOS = {
   }),
   empty: () => ({}),
   busy: (date) => ({ contacts: createBusyDayContacts(date, 40) }),
-  large: () => ({ contacts: generateContacts(10_000) }),
+  large: () => ({
+    contacts: generateContacts(10_000),
+    storedEntries: createBirthdayEntries(generateBirthdays(2000)),
+  }),
 };

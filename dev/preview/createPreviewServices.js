@@ -24,6 +24,8 @@ export function createPreviewServices(parameters) {
     timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone,
     language = navigator.language.slice(0, 2),
     failing,
+    // The Expo server reserves the parameter `platform`.
+    os = "android",
     ...fakeOptions
   } = parameters;
   if (!(scenario in SCENARIOS)) {
@@ -37,6 +39,7 @@ export function createPreviewServices(parameters) {
     ...savedOptions.read(),
     ...fakeOptions,
     ...(failing && { failingServices: failing.split(",") }),
+    platform: os,
     now,
     timeZone,
     language,

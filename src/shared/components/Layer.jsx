@@ -7,7 +7,7 @@ import { useOverlayStore } from "../stores/overlayStore";
  * @prop {string} [overlayId] From `useOverlay`. The screens' own layer has none.
  */
 export default function Layer({ overlayId, className = "", children }) {
-  const isTopmost = useOverlayStore(({ overlayIds }) => overlayIds.at(-1) === overlayId);
+  const isTopmost = useOverlayStore(({ overlays }) => overlays.at(-1)?.id === overlayId);
   return (
     <View
       aria-hidden={!isTopmost}

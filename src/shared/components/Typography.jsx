@@ -9,6 +9,7 @@ const VARIANTS = {
   body: { sizeClass: "text-body", defaultWeight: "regular" },
   label: { sizeClass: "text-label", defaultWeight: "semibold" },
   caption: { sizeClass: "text-caption", defaultWeight: "medium" },
+  initials: { sizeClass: "text-initials", defaultWeight: "semibold" },
   tab: { sizeClass: "text-tab", defaultWeight: "medium" },
 };
 

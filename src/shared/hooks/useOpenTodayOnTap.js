@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
+import { closeOverlays } from "../stores/overlayStore";
+
 /**
  * Opens Today on a tap outside the app, such as on a notification or the widget.
  * `subscribeToTaps(listener)` must be stable, and return the function that unsubscribes.
@@ -12,6 +14,7 @@ export function useOpenTodayOnTap(subscribeToTaps) {
     let unsubscribeFromTaps;
 
     function openToday() {
+      closeOverlays();
       navigation.navigate("Tabs", { screen: "Today" }, { pop: true });
     }
 

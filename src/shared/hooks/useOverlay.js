@@ -9,14 +9,11 @@ import { addOverlay, removeOverlay } from "../stores/overlayStore";
  */
 export function useOverlay(onClose) {
   const overlayId = useId();
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  const closeOverlay = useEffectEvent(() => onClose());
 
   useEffect(() => {
     Keyboard.dismiss();
-    addOverlay(overlayId);
+    addOverlay({ id: overlayId, close: () => closeOverlay() });
     return () => removeOverlay(overlayId);
   }, [overlayId]);
 
@@ -24,7 +21,10 @@ export function useOverlay(onClose) {
     if (Platform.OS !== "android") {
       return undefined;
     }
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      closeOverlay();
+      return true;
+    });
     return () => subscription.remove();
   }, []);
 

@@ -1,14 +1,18 @@
 import { create } from "zustand";
 
-/** The ids of the open sheets and dialogs, topmost last. */
-export const useOverlayStore = create(() => ({ overlayIds: [] }));
+/** The open sheets and dialogs as `{ id, close }`, topmost last. */
+export const useOverlayStore = create(() => ({ overlays: [] }));
 
-export function addOverlay(overlayId) {
-  useOverlayStore.setState(({ overlayIds }) => ({ overlayIds: [...overlayIds, overlayId] }));
+export function addOverlay(overlay) {
+  useOverlayStore.setState(({ overlays }) => ({ overlays: [...overlays, overlay] }));
 }
 
 export function removeOverlay(overlayId) {
-  useOverlayStore.setState(({ overlayIds }) => ({
-    overlayIds: overlayIds.filter((id) => id !== overlayId),
+  useOverlayStore.setState(({ overlays }) => ({
+    overlays: overlays.filter(({ id }) => id !== overlayId),
   }));
+}
+
+export function closeOverlays() {
+  useOverlayStore.getState().overlays.forEach((overlay) => overlay.close());
 }

@@ -2,6 +2,7 @@ import ChoicePreference from "../../../shared/components/preferences/ChoicePrefe
 import PreferenceGroup from "../../../shared/components/preferences/PreferenceGroup";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useSettings, useUpdateSettingsMutation } from "../../../shared/settings/settingsQueries";
+import WidgetPreference from "../../widget/components/WidgetPreference";
 
 function createOptions(labelsByValue) {
   return Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
@@ -13,6 +14,7 @@ export default function AppearancePreferences() {
   const { mutate: updateSettings } = useUpdateSettingsMutation();
   return (
     <PreferenceGroup title={strings.settings.appearance}>
+      <WidgetPreference />
       <ChoicePreference
         icon="contrast-outline"
         label={strings.settings.theme}

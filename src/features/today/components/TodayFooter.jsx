@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import SunMoonStrip from "../../astronomy/components/SunMoonStrip";
 import MissedCelebrants from "../../greetings/components/MissedCelebrants";
+import ReminderPrompt from "../../reminders/components/ReminderPrompt";
 import NextDays from "./NextDays";
 
 /** Everything below the list of today's celebrants. */
@@ -10,6 +11,7 @@ export default function TodayFooter({ yesterday, nextDays }) {
     <>
       <MissedCelebrants celebrants={yesterday.celebrants} />
       <View className="gap-3 pb-2 pt-2">
+        <ReminderPrompt />
         <SunMoonStrip />
       </View>
       <NextDays days={nextDays} />

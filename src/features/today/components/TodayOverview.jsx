@@ -3,6 +3,7 @@ import { View } from "react-native";
 import Divider from "../../../shared/components/Divider";
 import { hasAccess } from "../../../shared/lib/permissions";
 import { useI18n } from "../../../shared/providers/I18nProvider";
+import BirthdaysErrorNotice from "../../birthdays/components/BirthdaysErrorNotice";
 import ContactsErrorNotice from "../../contacts/components/ContactsErrorNotice";
 import { useContactLinks } from "../../contacts/hooks/useContactLinks";
 import { useContactsPermissionQuery } from "../../contacts/queries/permissionQueries";
@@ -28,6 +29,7 @@ export default function TodayOverview({ today, nextDays, isLoading }) {
       <Divider />
       <ContactsPrompt />
       {isError && <ContactsErrorNotice />}
+      <BirthdaysErrorNotice />
       <CelebrantsHeader celebrants={today.celebrants} />
     </View>
   );

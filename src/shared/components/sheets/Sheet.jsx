@@ -10,11 +10,11 @@ import SheetModal from "./SheetModal";
  * A bottom sheet as tall as its content. Render it to open it.
  * @prop {Function} onClose Must stop rendering the sheet.
  */
-export default function Sheet({ title, onClose, children }) {
+export default function Sheet({ title, onClose, children, ...modalProps }) {
   const insets = useSafeAreaInsets();
   const overlayId = useOverlay(onClose);
   return (
-    <SheetModal onClose={onClose}>
+    <SheetModal onClose={onClose} {...modalProps}>
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: insets.bottom }}

@@ -1,0 +1,26 @@
+import { View } from "react-native";
+
+import Typography from "./Typography";
+
+/** A `label` above a control, which needs its own `aria-label`, and `errorMessage` beneath. */
+export default function FormField({ label, errorMessage, className = "", children }) {
+  return (
+    <View className={`gap-1.5 ${className}`}>
+      <Typography aria-hidden variant="caption" color="textSecondary" className="px-1">
+        {label}
+      </Typography>
+      {children}
+      {errorMessage && (
+        <Typography
+          role="alert"
+          aria-live="polite"
+          variant="caption"
+          color="accent"
+          className="px-1"
+        >
+          {errorMessage}
+        </Typography>
+      )}
+    </View>
+  );
+}
