@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from "react";
+import { useDeferredValue, useEffect, useMemo, useRef } from "react";
 import { FlatList } from "react-native";
 
 import EmptyState from "../../../shared/components/EmptyState";
@@ -18,6 +18,7 @@ function isSameMonth(firstDate, secondDate) {
 export default function BirthdayList({ birthdays, query }) {
   const { strings } = useI18n();
   const { currentDate } = useLocalDay();
+  const listRef = useRef(null);
   const deferredQuery = useDeferredValue(query);
   const filterItems = useMemo(
     () =>
@@ -25,6 +26,10 @@ export default function BirthdayList({ birthdays, query }) {
     [birthdays, currentDate],
   );
   const items = useMemo(() => filterItems(deferredQuery), [filterItems, deferredQuery]);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [deferredQuery]);
 
   function renderItem({ item, index }) {
     const followsRow = index > 0 && items[index - 1].daysLeft > 0;
@@ -41,6 +46,7 @@ export default function BirthdayList({ birthdays, query }) {
 
   return (
     <FlatList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.birthday.id}
       renderItem={renderItem}

@@ -1,5 +1,4 @@
-import { View } from "react-native";
-
+import FormField from "../../../shared/components/FormField";
 import Icon from "../../../shared/components/Icon";
 import Touchable from "../../../shared/components/Touchable";
 import Typography from "../../../shared/components/Typography";
@@ -14,10 +13,7 @@ export default function SelectField({
   onPress,
 }) {
   return (
-    <View className={`gap-1.5 ${className}`}>
-      <Typography aria-hidden variant="caption" color="textSecondary" className="px-1">
-        {label}
-      </Typography>
+    <FormField label={label} errorMessage={errorMessage} className={className}>
       <Touchable
         aria-label={value ? `${label}, ${value}` : label}
         accessibilityHint={errorMessage}
@@ -33,17 +29,6 @@ export default function SelectField({
         </Typography>
         <Icon name="chevron-down" size={18} color="textSecondary" />
       </Touchable>
-      {errorMessage && (
-        <Typography
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="accent"
-          className="px-1"
-        >
-          {errorMessage}
-        </Typography>
-      )}
-    </View>
+    </FormField>
   );
 }

@@ -7,7 +7,7 @@ export const MIN_BIRTH_YEAR = 1900;
 
 const LEAP_YEAR = 2000;
 // A spreadsheet can save 5 as "05", "5.0" or "5,0".
-const INTEGER_PATTERN = /^(\d+)(?:[.,]0{1,2})?$/;
+const INTEGER_PATTERN = /^(\d+)(?:[.,]0+)?$/;
 const COMBINING_MARK_PATTERN = /\p{M}/u;
 const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cc}\p{Cf}]/u;
 
