@@ -30,7 +30,7 @@ module.exports = [
   createSettingsState("reminder-blocked", { notificationsPermission: "blocked" }),
   createSettingsState("reminder-failed", { failing: "notifications" }),
   createSettingsState("reminder-data-incomplete", { failing: "contacts" }),
-  createSettingsState("reminder-empty-ios", { scenario: "empty", platform: "ios" }),
+  createSettingsState("reminder-empty", { scenario: "empty" }),
   createPressedState("reminder-time", ({ time }) => `${time}, 08:00`),
   createPressedState("reminder-days-ahead", ({ daysAhead }) => daysAhead),
   createPressedState("reminder-test-sent", ({ sendTest }) => sendTest),

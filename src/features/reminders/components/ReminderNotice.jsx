@@ -4,7 +4,7 @@ import Notice from "../../../shared/components/Notice";
 import { useOpenSystemSettingsMutation } from "../../../shared/hooks/useOpenSystemSettingsMutation";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useNotificationsPermissionQuery } from "../queries/notificationQueries";
-import { useScheduleStatus } from "../queries/scheduleQueries";
+import { requestReschedule, useScheduleStatus } from "../queries/scheduleQueries";
 
 /** Tells why reminders may not arrive. Renders nothing when all is well. */
 export default function ReminderNotice({ isDataIncomplete }) {
@@ -16,8 +16,7 @@ export default function ReminderNotice({ isDataIncomplete }) {
 
   function retryScheduling() {
     queryClient.refetchQueries({ predicate: (query) => query.state.status === "error" });
-    // `useReminderSync` starts a run after each read of the permission.
-    permissionQuery.refetch();
+    requestReschedule(queryClient);
   }
 
   const retryAction = { label: strings.common.retry, onPress: retryScheduling };

@@ -1,3 +1,4 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { useOpenTodayOnTap } from "../../../shared/hooks/useOpenTodayOnTap";
@@ -7,7 +8,11 @@ import { useLocalDay } from "../../../shared/providers/LocalDayProvider";
 import { useServices } from "../../../shared/providers/ServicesProvider";
 import { useSettingsQuery } from "../../../shared/settings/settingsQueries";
 import { useNotificationsPermissionQuery } from "../queries/notificationQueries";
-import { useRescheduleMutation, useScheduleStatus } from "../queries/scheduleQueries";
+import {
+  requestReschedule,
+  useRescheduleMutation,
+  useScheduleStatus,
+} from "../queries/scheduleQueries";
 import { useReminderPeople } from "./useReminderPeople";
 
 /** Lets the screen render first, and joins the queries that settle together into one run. */
@@ -56,16 +61,17 @@ function useRescheduleOnChange() {
 function useRescheduleAfterDelivery() {
   const { clock } = useServices();
   const { currentDate } = useLocalDay();
-  const { refetch: refetchPermission } = useNotificationsPermissionQuery();
+  const queryClient = useQueryClient();
   const nextReminder = useScheduleStatus()?.nextReminder;
 
   useEffect(() => {
     if (nextReminder?.date !== currentDate) {
       return undefined;
     }
-    const timer = setTimeout(() => refetchPermission(), nextReminder.fireAt - clock.getNow());
+    const delayMs = nextReminder.fireAt - clock.getNow();
+    const timer = setTimeout(() => requestReschedule(queryClient), delayMs);
     return () => clearTimeout(timer);
-  }, [clock, currentDate, nextReminder, refetchPermission]);
+  }, [clock, currentDate, nextReminder, queryClient]);
 }
 
 /** Keeps the scheduled notifications current and handles taps. Mount it once, beside the navigator. */

@@ -5,6 +5,7 @@ import { useServices } from "../../../shared/providers/ServicesProvider";
 import { showToast } from "../../../shared/stores/toastStore";
 import { createReminderChannel } from "../lib/createReminderChannel";
 import { reminderKeys } from "./reminderKeys";
+import { requestReschedule } from "./scheduleQueries";
 
 export function useNotificationsPermissionQuery() {
   const { notifications } = useServices();
@@ -31,6 +32,7 @@ export function useRequestNotificationsPermissionMutation() {
 export function useSendTestNotificationMutation() {
   const { notifications } = useServices();
   const { language, strings } = useI18n();
+  const queryClient = useQueryClient();
   const { notification, testSent, testFailed } = strings.reminders;
   return useMutation({
     async mutationFn() {
@@ -41,7 +43,11 @@ export function useSendTestNotificationMutation() {
         body: notification.testBody,
       });
     },
-    onSuccess: () => showToast(testSent),
+    onSuccess() {
+      showToast(testSent);
+      // A full iOS schedule may have dropped a reminder to accept this request.
+      requestReschedule(queryClient);
+    },
     meta: { errorMessage: testFailed },
   });
 }

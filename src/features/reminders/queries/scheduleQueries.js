@@ -10,6 +10,11 @@ export function useScheduleStatus() {
   return useQuery({ queryKey: reminderKeys.scheduleStatus, queryFn: skipToken }).data;
 }
 
+/** Reads the permission again, after which `useReminderSync` starts a run. */
+export function requestReschedule(queryClient) {
+  queryClient.invalidateQueries({ queryKey: reminderKeys.permission });
+}
+
 /** Owns the scheduler and its queue, so only `useReminderSync` calls it. */
 export function useRescheduleMutation() {
   const services = useServices();
