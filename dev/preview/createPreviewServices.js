@@ -2,6 +2,7 @@ import { getInstant, getLocalDateTime } from "../../src/shared/lib/timeZone";
 import { createFakeServices } from "../../test/fakes/createFakeServices";
 import { SCENARIOS } from "../scenarios";
 import { recordActivity } from "./activityStore";
+import { chooseFile, downloadFile } from "./browserFiles";
 
 const SERVICES_WITH_PERMISSION = ["contacts", "location", "notifications"];
 
@@ -43,6 +44,8 @@ export function createPreviewServices(parameters) {
     now,
     timeZone,
     language,
+    chooseFile,
+    onFileOutput: downloadFile,
     onActivity: recordActivity,
     onStorageChange: (storedEntries) => savedOptions.save({ storedEntries }),
   });

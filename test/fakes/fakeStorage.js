@@ -9,6 +9,24 @@ function countBytes(text) {
 /** `storedEntries` maps keys to text. `onStorageChange` receives all entries after each write. */
 export function createFakeStorage({ storedEntries = {}, onStorageChange }) {
   let entries = storedEntries;
+
+  function setItems(pairs) {
+    if (pairs.length === 0) {
+      throw new RangeError("pairs must not be empty");
+    }
+    for (const [, text] of pairs) {
+      if (typeof text !== "string") {
+        throw new TypeError(`text must be a string, received ${typeof text}`);
+      }
+    }
+    const nextEntries = { ...entries, ...Object.fromEntries(pairs) };
+    if (countBytes(Object.values(nextEntries).join("")) > MAX_TOTAL_BYTES) {
+      throw new Error(`storage exceeds ${MAX_TOTAL_BYTES} bytes`);
+    }
+    entries = nextEntries;
+    onStorageChange?.(entries);
+  }
+
   return {
     asyncMethods: {
       getItem(key) {
@@ -18,17 +36,8 @@ export function createFakeStorage({ storedEntries = {}, onStorageChange }) {
         }
         return text;
       },
-      setItem(key, text) {
-        if (typeof text !== "string") {
-          throw new TypeError(`text must be a string, received ${typeof text}`);
-        }
-        const nextEntries = { ...entries, [key]: text };
-        if (countBytes(Object.values(nextEntries).join("")) > MAX_TOTAL_BYTES) {
-          throw new Error(`storage exceeds ${MAX_TOTAL_BYTES} bytes`);
-        }
-        entries = nextEntries;
-        onStorageChange?.(entries);
-      },
+      setItem: (key, text) => setItems([[key, text]]),
+      setItems,
     },
     members: { getEntries: () => entries },
   };

@@ -1,3 +1,9 @@
+import { enqueueOperation } from "./storageQueue";
+
+/** Android writes a larger value, but cannot read it back through its 2 MB cursor window. */
+const MAX_VALUE_BYTES = 2_090_000;
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
 /** `code` is "damaged" or "newerVersion". */
 export class StoredValueError extends Error {
   constructor(code, message, options) {
@@ -15,19 +21,18 @@ function parseEnvelope(key, text) {
   }
 }
 
+function exceedsValueSize(text) {
+  return (
+    text.length * MAX_BYTES_PER_CODE_UNIT > MAX_VALUE_BYTES &&
+    new TextEncoder().encode(text).length > MAX_VALUE_BYTES
+  );
+}
+
 /**
  * Defines one key of the storage service, saved as `{ formatVersion, value }`.
  * Operations on the key run one at a time, in call order.
  */
 export function defineStoredValue({ key, formatVersion, defaultValue, isValid }) {
-  let lastOperation = Promise.resolve();
-
-  function enqueueOperation(operation) {
-    // A rejection goes to the caller of that operation and does not stop the next one.
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
-
   async function readValue(storage) {
     const text = await storage.getItem(key);
     if (text === null) {
@@ -47,17 +52,25 @@ export function defineStoredValue({ key, formatVersion, defaultValue, isValid })
   }
 
   async function writeValue(storage, value) {
-    await storage.setItem(key, JSON.stringify({ formatVersion, value }));
+    const text = JSON.stringify({ formatVersion, value });
+    if (exceedsValueSize(text)) {
+      throw new RangeError(`value of key "${key}" must be at most ${MAX_VALUE_BYTES} bytes`);
+    }
+    await storage.setItem(key, text);
     return value;
   }
 
   return {
     key,
-    read: (storage) => enqueueOperation(() => readValue(storage)),
+    defaultValue,
+    read: (storage) => enqueueOperation(storage, [key], () => readValue(storage)),
     /** Stores and returns `getNextValue(value)`. A value that cannot be read is left as it is. */
     update: (storage, getNextValue) =>
-      enqueueOperation(async () => writeValue(storage, getNextValue(await readValue(storage)))),
+      enqueueOperation(storage, [key], async () =>
+        writeValue(storage, getNextValue(await readValue(storage))),
+      ),
     /** Stores `value` without a read. User data goes through `update`. */
-    overwrite: (storage, value) => enqueueOperation(() => writeValue(storage, value)),
+    overwrite: (storage, value) =>
+      enqueueOperation(storage, [key], () => writeValue(storage, value)),
   };
 }

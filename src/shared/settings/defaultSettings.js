@@ -18,5 +18,6 @@ export const DEFAULT_SETTINGS = {
   reminderCardDismissed: false,
   widgetStyle: "A",
   lastExportAt: null,
+  lastExportChecksum: null,
   crashReports: false,
 };

@@ -5,7 +5,7 @@ import { useServices } from "../providers/ServicesProvider";
 import { DEFAULT_SETTINGS } from "./defaultSettings";
 import { readSettings, updateSettings } from "./settingsStorage";
 
-const SETTINGS_QUERY_KEY = ["settings"];
+export const SETTINGS_QUERY_KEY = ["settings"];
 
 export function useSettingsQuery() {
   const { storage } = useServices();
