@@ -69,6 +69,6 @@ module.exports = [
     act: (page, strings) => searchNames(page, strings, "mairi"),
   }),
   createState("name-day-picker-empty", {
-    act: (page, strings) => searchNames(page, strings, "qqqq"),
+    act: (page, strings) => searchNames(page, strings, "Wolfgang"),
   }),
 ];

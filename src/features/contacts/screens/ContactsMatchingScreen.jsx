@@ -1,8 +1,9 @@
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { FlatList } from "react-native";
 
 import SearchField from "../../../shared/components/SearchField";
 import StackScreen from "../../../shared/components/StackScreen";
+import { useIsLargeText } from "../../../shared/hooks/useIsLargeText";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import ContactLinkSheet from "../components/ContactLinkSheet";
 import ContactsEmptyState from "../components/ContactsEmptyState";
@@ -20,9 +21,12 @@ import { findContact } from "../lib/resolveContact";
 
 export default function ContactsMatchingScreen() {
   const { strings } = useI18n();
+  const title = useIsLargeText() ? strings.contacts.shortTitle : strings.contacts.title;
   // null while the search field is closed.
   const [query, setQuery] = useState(null);
   const [filterName, setFilterName] = useState("all");
+  // The chip responds at once, and its rows render in the background.
+  const listedFilterName = useDeferredValue(filterName);
   const [openContactId, setOpenContactId] = useState(null);
   const { selectedIds, setSelectedIds, toggleSelection } = useContactSelection();
   const { chooseCandidate, setIgnored } = useUndoableLinkChanges();
@@ -45,15 +49,13 @@ export default function ContactsMatchingScreen() {
   }
 
   function selectListedContacts() {
-    const listedIds = linksByFilter[filterName].map((link) => link.contactId);
+    const listedIds = linksByFilter[listedFilterName].map((link) => link.contactId);
     setSelectedIds(new Set([...selectedIds, ...listedIds]));
   }
 
   return (
     <StackScreen
-      title={
-        isSelecting ? strings.contacts.selectedCount(selectedIds.size) : strings.contacts.title
-      }
+      title={isSelecting ? strings.contacts.selectedCount(selectedIds.size) : title}
       actions={
         contacts?.length > 0 && (
           <MatchingActions
@@ -75,7 +77,7 @@ export default function ContactsMatchingScreen() {
         />
       )}
       <FlatList
-        data={linksByFilter[filterName]}
+        data={linksByFilter[listedFilterName]}
         keyExtractor={(link) => link.contactId}
         renderItem={({ item: link }) => (
           <MatchingRow
@@ -102,10 +104,10 @@ export default function ContactsMatchingScreen() {
         }
         ListEmptyComponent={
           <ContactsEmptyState
-            noResultsText={strings.contacts.noResults[query ? "all" : filterName]}
+            noResultsText={strings.contacts.noResults[query ? "all" : listedFilterName]}
           />
         }
-        windowSize={7}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="px-margin pb-4"
       />

@@ -31,6 +31,7 @@ export default {
   },
 
   title: "Αντιστοίχιση επαφών",
+  shortTitle: "Επαφές",
   summary: (matchedCount, contactCount) =>
     `από ${contactCount === 1 ? "1 επαφή" : `τις ${contactCount} επαφές`} ${matchedCount === 1 ? "έχει" : "έχουν"} γιορτή`,
   filters: {

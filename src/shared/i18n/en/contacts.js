@@ -30,6 +30,7 @@ export default {
   },
 
   title: "Contacts matching",
+  shortTitle: "Contacts",
   summary: (matchedCount, contactCount) =>
     `of ${pluralize(contactCount, "contact", "contacts")} ${matchedCount === 1 ? "has" : "have"} a name day`,
   filters: {
