@@ -5,9 +5,6 @@ import { listPhoneticKeys } from "./phoneticKeys";
 import { transliterateToLatin } from "./transliterate";
 
 const MAX_QUERY_LENGTH = 100;
-// Four letters decide the first two characters of every term: «ντου» is DO, then U.
-const WORD_START_LENGTH = 4;
-const TERM_START_LENGTH = 2;
 // Digits and the letters of every alphabet. The gaps are punctuation, symbols and emoji.
 const WORD_PATTERN = /[0-9a-zß-\u0373\u0388-\u1ffc\u3040-\ud7ff]+/g;
 
@@ -31,44 +28,20 @@ function listTextTerms(word) {
 
 const joinTerms = memoizeByWord((word) => ` ${listTextTerms(word).join(" ")}`);
 
-/**
- * `startTerms` covers only the start of each word, which many words share. It is a cheap first
- * test, so that the full `terms` are computed only for the rows that pass it.
- */
 function createRow(item, text) {
-  const words = splitIntoNormalizedWords(text);
-  const startTerms = words.reduce(
-    (terms, word) => terms + joinTerms(word.slice(0, WORD_START_LENGTH)),
-    "",
-  );
-  return { item, words, startTerms, terms: null };
-}
-
-/** Terms have only letters and digits, so they need no escaping. */
-function createPrefixPattern(terms) {
-  return new RegExp(` (?:${[...new Set(terms)].join("|")})`);
+  return { item, terms: splitIntoNormalizedWords(text).map(joinTerms).join("") };
 }
 
 function filterRows(rows, queryWord) {
-  const queryTerms = listQueryTerms(queryWord);
-  const startPattern = createPrefixPattern(
-    queryTerms.map((term) => term.slice(0, TERM_START_LENGTH)),
-  );
-  const candidateRows = rows.filter((row) => startPattern.test(row.startTerms));
-  if (queryTerms.every((term) => term.length <= TERM_START_LENGTH)) {
-    return candidateRows;
-  }
-  const pattern = createPrefixPattern(queryTerms);
-  return candidateRows.filter((row) => {
-    row.terms ??= row.words.map(joinTerms).join("");
-    return pattern.test(row.terms);
-  });
+  // Terms have only letters and digits, so they need no escaping.
+  const pattern = new RegExp(` (?:${listQueryTerms(queryWord).join("|")})`);
+  return rows.filter((row) => pattern.test(row.terms));
 }
 
 /**
  * Returns a function from a query to the `items`, in their order, in which every query word starts
  * a word of `getText(item)`, in either alphabet. An empty query returns all items, and a query of
- * symbols alone is looked for as it is.
+ * symbols alone is looked for as it is. The first query of letters indexes every item.
  */
 export function createTextFilter(items, getText) {
   let rows = null;
