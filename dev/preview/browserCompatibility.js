@@ -11,3 +11,14 @@ HTMLInputElement.prototype.getScrollableNode = function getScrollableNode() {
 const createTimingAnimation = Animated.timing;
 Animated.timing = (value, config) =>
   createTimingAnimation(value, { ...config, useNativeDriver: false });
+
+// A browser scrolls even a clipped view to reveal a focused field. A phone never does.
+document.addEventListener(
+  "scroll",
+  ({ target }) => {
+    if (target instanceof Element && getComputedStyle(target).overflow === "hidden") {
+      target.scrollTop = 0;
+    }
+  },
+  { capture: true },
+);
