@@ -21,8 +21,8 @@ function getCircleStyle(fraction, size, radius) {
 
 /**
  * The sun on its dotted path above the horizon, with `children` inside the arc.
- * @prop {number | null} progress From 0 to 1. At either end the sun is dim and half hidden by the
- *   horizon. null draws no sun.
+ * @prop {number | null} progress From 0 to 1. At either end the sun is half hidden by the
+ *   horizon and has no halo. null draws no sun.
  */
 export default function SunArc({ progress, children }) {
   const [radius, setRadius] = useState(MAX_RADIUS);
@@ -54,7 +54,7 @@ export default function SunArc({ progress, children }) {
         )}
         {progress !== null && (
           <View
-            className={`absolute rounded-full ${isSunUp ? "bg-[#F2B845]" : "bg-[#C9964A]"}`}
+            className="absolute rounded-full bg-[#F2B845]"
             style={getCircleStyle(progress, SUN_SIZE, radius)}
           />
         )}

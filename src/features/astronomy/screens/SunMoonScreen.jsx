@@ -15,6 +15,9 @@ import TimeZoneNotice from "../components/TimeZoneNotice";
 import { useObservation } from "../hooks/useObservation";
 import { useSelectDeviceLocation } from "../hooks/useSelectDeviceLocation";
 
+// A longer name does not fit beside the title on a 320 dp screen.
+const MAX_HEADER_LABEL_LENGTH = 12;
+
 export default function SunMoonScreen() {
   const { strings } = useI18n();
   const { currentDate } = useLocalDay();
@@ -25,8 +28,9 @@ export default function SunMoonScreen() {
   const [selectedDate, setSelectedDate] = useState(null);
   const { location, locationLabel, day } = useObservation(selectedDate ?? currentDate);
 
+  const isChipInHeader = !isLargeText && locationLabel.length <= MAX_HEADER_LABEL_LENGTH;
   const locationChip = (
-    <View className={isLargeText ? "items-center px-margin" : "max-w-[60%] pl-2 pr-3"}>
+    <View className={isChipInHeader ? "pl-2 pr-3" : "items-center px-margin"}>
       <Chip
         icon="location-outline"
         tone="outline"
@@ -37,9 +41,9 @@ export default function SunMoonScreen() {
     </View>
   );
   return (
-    <StackScreen title={strings.astronomy.title} actions={!isLargeText && locationChip}>
+    <StackScreen title={strings.astronomy.title} actions={isChipInHeader && locationChip}>
       <ScrollView>
-        {isLargeText && locationChip}
+        {!isChipInHeader && locationChip}
         <DayStepper
           date={day.date}
           currentDate={currentDate}
