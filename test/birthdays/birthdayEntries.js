@@ -19,7 +19,7 @@ export function createBirthday(index, fields) {
   };
 }
 
-export function createBirthdayId(index) {
+function createBirthdayId(index) {
   return `00000000-0000-4000-8000-${String(index).padStart(12, "0")}`;
 }
 

@@ -59,6 +59,12 @@ test.each([
   expect(await readBirthdays(storage)).toMatchObject([{ ...LINK, day: 6 }]);
 });
 
+test("stores the new id of a linked contact", async () => {
+  const contacts = [{ ...CONTACT, id: "77" }];
+  const { storage } = await renderBirthdaysTab([{ ...GODMOTHER, ...LINK }], { contacts });
+  expect(await readBirthdays(storage)).toMatchObject([{ contactId: "77" }]);
+});
+
 test("shows a person on the name day that was suggested from the name", async () => {
   await renderBirthdaysTab([], { date: "2027-01-17" });
   await fillNewBirthday({ name: "Θείος Αντώνης", day: "5", month: "March" });

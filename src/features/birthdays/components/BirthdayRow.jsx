@@ -32,7 +32,7 @@ export default function BirthdayRow({ celebrant, daysLeft, ...rowProps }) {
     <ListRow
       aria-label={label.filter(Boolean).join(", ")}
       title={displayName}
-      subtitle={isLargeText ? `${description} · ${relativeDate}` : description}
+      subtitle={isLargeText ? `${description}\n${relativeDate}` : description}
       leading={<CelebrantAvatar celebrant={celebrant} />}
       trailing={
         !isLargeText && (

@@ -11,29 +11,29 @@ import { TONES } from "../../../shared/styles/tones";
 export default function MonthSheet({ selectedMonth, onSelect, onClose }) {
   const { strings } = useI18n();
   const isLargeText = useIsLargeText();
+  const widthClass = isLargeText ? "w-full" : "w-[30%] min-w-[100px]";
 
   function renderMonth(monthName, monthIndex) {
     const month = monthIndex + 1;
     const { containerClass, contentColor } = TONES[month === selectedMonth ? "primary" : "neutral"];
     return (
-      <View key={month} className={`p-0.5 ${isLargeText ? "w-full" : "w-[33.3%]"}`}>
-        <Touchable
-          role="radio"
-          aria-checked={month === selectedMonth}
-          className={`min-h-14 items-center justify-center rounded-button ${containerClass}`}
-          onPress={() => onSelect(month)}
-        >
-          <Typography variant="label" color={contentColor} numberOfLines={1} adjustsFontSizeToFit>
-            {monthName}
-          </Typography>
-        </Touchable>
-      </View>
+      <Touchable
+        key={month}
+        role="radio"
+        aria-checked={month === selectedMonth}
+        className={`min-h-[52px] grow items-center justify-center rounded-button ${widthClass} ${containerClass}`}
+        onPress={() => onSelect(month)}
+      >
+        <Typography variant="label" color={contentColor} numberOfLines={1} adjustsFontSizeToFit>
+          {monthName}
+        </Typography>
+      </Touchable>
     );
   }
 
   return (
     <Sheet title={strings.birthdays.form.month} onClose={onClose}>
-      <View role="radiogroup" className="-mx-1 flex-row flex-wrap">
+      <View role="radiogroup" className="flex-row flex-wrap gap-2">
         {strings.dates.months.map(renderMonth)}
       </View>
     </Sheet>

@@ -11,6 +11,7 @@ import { useGreetingStatus } from "../../greetings/hooks/useGreetingStatus";
 import { describeBirthday } from "../lib/describeBirthday";
 
 const MAX_TITLE_LENGTH = 14;
+const MAX_INLINE_NAME_LENGTH = 28;
 
 /** The remaining props go to the card, which is one button. */
 export default function TodayBirthdayCard({ celebrant, ...touchableProps }) {
@@ -19,13 +20,14 @@ export default function TodayBirthdayCard({ celebrant, ...touchableProps }) {
   const { isGreeted } = useGreetingStatus(celebrant);
   const label = useCelebrantLabel(celebrant, isGreeted);
   const { displayName, age } = celebrant;
+  const isStacked = isLargeText || displayName.length > MAX_INLINE_NAME_LENGTH;
   return (
     <Touchable aria-label={label} className="mb-2" {...touchableProps}>
       <Card
         tone="birthday"
-        className={`gap-3 ${isLargeText ? "items-start" : "flex-row items-center"}`}
+        className={`gap-3 ${isStacked ? "items-start" : "flex-row items-center"}`}
       >
-        <View className={isLargeText ? "w-full" : "flex-1"}>
+        <View className={isStacked ? "w-full" : "flex-1"}>
           <Typography variant="caption" color="birthday">
             {describeBirthday(strings.birthdays.today, age, language)}
           </Typography>

@@ -3,7 +3,7 @@ import { exceedsLength } from "./textLength";
 
 export const MAX_NAME_LENGTH = 60;
 export const MAX_PHONE_LENGTH = 30;
-export const MIN_BIRTH_YEAR = 1900;
+const MIN_BIRTH_YEAR = 1900;
 
 const LEAP_YEAR = 2000;
 // A spreadsheet can save 5 as "05", "5.0" or "5,0".
