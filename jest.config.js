@@ -26,8 +26,12 @@ function createPlatformProject(platform, componentTestPattern) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [componentTestPattern, "<rootDir>/test/services/*.test.js"],
+    globalSetup: "<rootDir>/test/setup/compileStyles.js",
     setupFiles: ["react-native-gesture-handler/jestSetup"],
-    setupFilesAfterEnv: ["<rootDir>/test/setup/components.js"],
+    setupFilesAfterEnv: [
+      "<rootDir>/test/setup/components.js",
+      "<rootDir>/test/setup/nativeStyles.js",
+    ],
     moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${UNCOMPILED_PACKAGES}|`),
