@@ -14,18 +14,29 @@ function isSameMonth(firstDate, secondDate) {
   return getMonth(firstDate) === getMonth(secondDate) && getYear(firstDate) === getYear(secondDate);
 }
 
-/** The `birthdays` whose name matches `query`: today's as cards, the rest by month. */
+/**
+ * The `birthdays` whose name matches `query`: today's as cards, the rest by month.
+ * @prop {?string} query null while the search field is closed.
+ */
 export default function BirthdayList({ birthdays, query }) {
   const { strings } = useI18n();
   const { currentDate } = useLocalDay();
   const listRef = useRef(null);
-  const deferredQuery = useDeferredValue(query);
+  const isSearching = query !== null;
+  const deferredQuery = useDeferredValue(query ?? "");
   const filterItems = useMemo(
     () =>
       createTextFilter(listUpcomingBirthdays(birthdays, currentDate), (item) => item.birthday.name),
     [birthdays, currentDate],
   );
   const items = useMemo(() => filterItems(deferredQuery), [filterItems, deferredQuery]);
+
+  useEffect(() => {
+    if (isSearching) {
+      // Builds the index of the filter, so that the first keystroke does not have to.
+      filterItems("a");
+    }
+  }, [filterItems, isSearching]);
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });

@@ -67,11 +67,7 @@ export default function BirthdaysScreen() {
           />
         )}
         <BirthdaysErrorNotice className="mx-margin mb-2" />
-        {hasBirthdays ? (
-          <BirthdayList birthdays={birthdays} query={query ?? ""} />
-        ) : (
-          <NoBirthdays />
-        )}
+        {hasBirthdays ? <BirthdayList birthdays={birthdays} query={query} /> : <NoBirthdays />}
         <AddBirthdayButton onPress={() => openAddScreen("BirthdayForm")} />
       </BirthdaysQueryBoundary>
     </TabScreen>
