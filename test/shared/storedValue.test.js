@@ -45,3 +45,9 @@ test.each([
   await expect(appendItem(storage, "item")).rejects.toMatchObject({ code });
   expect(storage.getEntries()).toEqual({ list: text });
 });
+
+test("refuses a value that Android could not read back", async () => {
+  const storage = createStorage();
+  await expect(appendItem(storage, "Ω".repeat(1024 * 1024))).rejects.toThrow(RangeError);
+  expect(storage.getEntries()).toEqual({});
+});

@@ -7,7 +7,7 @@ import Pill from "../../../shared/components/Pill";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { MAX_BIRTHDAY_COUNT } from "../../birthdays/lib/birthdayStorage";
 import { MAX_LINK_COUNT } from "../../contacts/lib/linkStorage";
-import { HEADER_LINE } from "../lib/csv/header";
+import { COLUMNS } from "../lib/csv/header";
 import { MAX_FILE_MEGABYTES } from "../lib/fileText";
 import { useImportMutation } from "../queries/importMutations";
 import UnreadableDataNotice from "./UnreadableDataNotice";
@@ -18,7 +18,7 @@ export default function ImportRefusal({ fileName, refusal, isRecovery }) {
   const { mutate: importFile, isPending } = useImportMutation({ isRecovery });
   const { title, message } = backup.refusals[refusal.code]({
     column: refusal.column,
-    header: HEADER_LINE,
+    header: COLUMNS.join(", "),
     maxBirthdayCount: MAX_BIRTHDAY_COUNT,
     maxLinkCount: MAX_LINK_COUNT,
     maxMegabytes: MAX_FILE_MEGABYTES,

@@ -1,7 +1,7 @@
-import DateBadge from "../../../shared/components/DateBadge";
 import ListRow from "../../../shared/components/ListRow";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { truncateName } from "../../contacts/lib/truncateName";
+import LineBadge from "./LineBadge";
 
 function describeReason({ reason, field, value }, { backup, birthdays }) {
   const message = backup.skipReasons[reason] ?? birthdays.errors[field][reason];
@@ -20,7 +20,7 @@ export default function SkippedRow({ row }) {
   return (
     <ListRow
       aria-label={`${hasLine ? `${labels.line} ${row.line}, ` : ""}${name}, ${reason}`}
-      leading={hasLine && <DateBadge day={row.line} caption={labels.line} />}
+      leading={hasLine && <LineBadge line={row.line} />}
       title={name}
       subtitle={reason}
     />

@@ -4,30 +4,19 @@ import { BirthdayLimitError, MAX_BIRTHDAY_COUNT } from "../../birthdays/lib/birt
 import { getDuplicateKey } from "../../birthdays/lib/duplicateKey";
 import { formatCell } from "./csv/cells";
 import { COLUMNS } from "./csv/header";
+import { splitLines } from "./csv/lines";
 import { readRows } from "./csv/rows";
-import { decodeFile, RejectedFileError } from "./fileText";
-
-/** These two limits bound the time spent on a file of empty or invalid rows. */
-const MAX_LINE_COUNT = 100_000;
-const MAX_SKIPPED_ROW_COUNT = 2 * MAX_BIRTHDAY_COUNT;
+import { decodeFile } from "./fileText";
 
 const BOM = "\ufeff";
 const LINE_END = "\r\n";
-
-function assertRowCount(name, count, maxCount) {
-  if (count > maxCount) {
-    throw new RejectedFileError("tooManyRows", `${name} must be at most ${maxCount}`);
-  }
-}
 
 /**
  * Returns the valid, new `birthdays` of the file, and its `skippedRows` as
  * `{ line, name, reason, field?, value? }`. Throws `RejectedFileError` or `BirthdayLimitError`.
  */
 export function parseBirthdayCsv(bytes, currentDate, existingBirthdays = []) {
-  const lines = decodeFile(bytes).split(/\r{0,2}\n|\r/, MAX_LINE_COUNT + 1);
-  assertRowCount("line count", lines.length, MAX_LINE_COUNT);
-
+  const lines = splitLines(decodeFile(bytes));
   const existingKeys = new Set(existingBirthdays.map(getDuplicateKey));
   const birthdayByKey = new Map();
   const skippedRows = [];
@@ -44,7 +33,6 @@ export function parseBirthdayCsv(bytes, currentDate, existingBirthdays = []) {
     } else {
       throw new BirthdayLimitError();
     }
-    assertRowCount("skipped row count", skippedRows.length, MAX_SKIPPED_ROW_COUNT);
   }
   return { birthdays: [...birthdayByKey.values()], skippedRows };
 }

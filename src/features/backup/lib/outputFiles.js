@@ -18,7 +18,9 @@ function formatTimestamp({ now, timeZone }) {
 
 /** Changes when the CSV of `birthdays` would, which includes a deletion. */
 export function getExportChecksum(birthdays) {
-  return hashText(JSON.stringify(birthdays, COLUMNS));
+  return hashText(
+    birthdays.map((birthday) => COLUMNS.map((column) => birthday[column])).join("\n"),
+  );
 }
 
 export async function createBirthdayFile(storage, localTime) {

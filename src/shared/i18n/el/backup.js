@@ -57,15 +57,23 @@ export default {
   refusals: {
     wrongHeader: ({ header }) => ({
       title: NOT_A_BIRTHDAY_FILE,
-      message: `Διάλεξε ένα αρχείο από το Ρόδι ή ένα CSV με πρώτη γραμμή ${header}`,
+      message: `Διάλεξε ένα αρχείο από το Ρόδι ή ένα CSV με πρώτη γραμμή ${header}.`,
     }),
     missingColumn: ({ column, header }) => ({
       title: NOT_A_BIRTHDAY_FILE,
-      message: `Λείπει η στήλη «${column}». Η πρώτη γραμμή πρέπει να έχει ${header}`,
+      message: `Λείπει η στήλη «${column}». Η πρώτη γραμμή πρέπει να έχει ${header}.`,
     }),
     repeatedColumn: ({ column }) => ({
       title: NOT_A_BIRTHDAY_FILE,
       message: `Η στήλη «${column}» υπάρχει πάνω από μία φορά. Κράτησε μόνο τη μία.`,
+    }),
+    empty: () => ({
+      title: NOT_A_BIRTHDAY_FILE,
+      message: "Το αρχείο είναι άδειο. Αποθήκευσέ το ή κατέβασέ το ξανά.",
+    }),
+    lineTooLong: () => ({
+      title: NOT_A_BIRTHDAY_FILE,
+      message: "Μία από τις γραμμές του είναι υπερβολικά μεγάλη.",
     }),
     notUtf8: () => ({
       title: "Το αρχείο δεν είναι κείμενο UTF-8",

@@ -49,15 +49,23 @@ export default {
   refusals: {
     wrongHeader: ({ header }) => ({
       title: NOT_A_BIRTHDAY_FILE,
-      message: `Choose a file from Rodi, or a CSV whose first line is ${header}`,
+      message: `Choose a file from Rodi, or a CSV whose first line is ${header}.`,
     }),
     missingColumn: ({ column, header }) => ({
       title: NOT_A_BIRTHDAY_FILE,
-      message: `The column “${column}” is missing. The first line must have ${header}`,
+      message: `The column “${column}” is missing. The first line must have ${header}.`,
     }),
     repeatedColumn: ({ column }) => ({
       title: NOT_A_BIRTHDAY_FILE,
       message: `More than one column is called “${column}”. Keep one of them.`,
+    }),
+    empty: () => ({
+      title: NOT_A_BIRTHDAY_FILE,
+      message: "The file is empty. Save or download it again.",
+    }),
+    lineTooLong: () => ({
+      title: NOT_A_BIRTHDAY_FILE,
+      message: "One of its lines is far too long to be a birthday.",
     }),
     notUtf8: () => ({
       title: "This file isn’t UTF-8 text",
@@ -117,7 +125,7 @@ export default {
     title: "File format",
     open: "See the file format",
     introduction:
-      "The birthday file is a CSV in UTF-8. Its first line names the columns, and every other line is one person.",
+      "The birthday file is a CSV in UTF-8. Its first line names the columns, and each line after it is one person.",
     exampleRows: "Eleni,5,3,1990,6900000001\nGiorgos,29,2,,",
     columnsTitle: "Columns",
     optional: "Optional",

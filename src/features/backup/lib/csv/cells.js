@@ -3,7 +3,7 @@
  * not evaluate it, and the import neither cleans nor refuses it.
  */
 
-const FORMULA = `['" ]*[=+\\-@＝＋－＠]`;
+const FORMULA = `['"\\s]*[=+\\-@＝＋－＠]`;
 const FORMULA_PATTERN = new RegExp(`^${FORMULA}`);
 // A spreadsheet that expects another delimiter starts a new cell inside the text.
 const INNER_FORMULA_PATTERN = new RegExp(`([;\\t\\r\\n])(?=${FORMULA})`, "g");
@@ -11,19 +11,20 @@ const MARKED_INNER_FORMULA_PATTERN = new RegExp(`([;\\t\\n])'(?=${FORMULA})`, "g
 
 const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
 const NON_BREAKING_SPACE_PATTERN = /[\u00a0\u2007\u202f]/g;
-const ZERO_WIDTH_SPACE_PATTERN = /[\u200b\u2060\ufeff]/g;
+const INVISIBLE_PADDING_PATTERN = /[\0\x1a\u200b\u2060\ufeff]/g;
 const DECIMAL_PHONE_PATTERN = /^(\d{7,})[.,]0+$/;
 // A spreadsheet drops a leading zero, and rounds a number of 12 digits.
 const LOSSY_NUMBER_PATTERN = /^(0\d+|\d{12,})$/;
 
 const FORMULA_ERROR_PATTERN = /^#(N\/A|Δ\/Υ|[A-ZΆ-Ω/0.]+[!?]|#{2,})$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^[+-]?\d([.,]\d+)?E[+-]?\d+$/i;
-// What a save in another encoding leaves of Greek: U+FFFD, "?????", «Î•Î»» or «Ξ•Ξ»».
-const GARBLED_PATTERN = /\ufffd|\?{4}|^\?\?[? ]*$|([ÎÏΞΟ][\u0080-\u009f¡-¿–-™]){2}/;
+// What a save in another encoding leaves of Greek: controls, U+FFFD, "?????", «Î•Î»» or «Ξ•Ξ»».
+const GARBLED_PATTERN =
+  /[\x01-\x08\x0e-\x1f\ufffd]|\?{4}|^\?\?[? ]*$|([ÎÏΞΟ][\u0080-\u009f¡-¿–-™]){2}/;
 
 export function cleanText(cell) {
   return cell
-    .replace(ZERO_WIDTH_SPACE_PATTERN, "")
+    .replace(INVISIBLE_PADDING_PATTERN, "")
     .replace(NON_BREAKING_SPACE_PATTERN, " ")
     .trim()
     .replace(TEXT_FORMULA_PATTERN, "$1");

@@ -6,16 +6,28 @@ export const COLUMNS = ["name", "day", "month", "year", "phone"];
 export const REQUIRED_COLUMNS = ["name", "day", "month"];
 export const HEADER_LINE = COLUMNS.join(",");
 
-const CANDIDATE_PATTERN = /month/i;
+// Excel can append a delimiter for each of its 16,384 columns.
+const MAX_HEADER_LENGTH = 20_000;
 const MAX_CANDIDATE_COUNT = 20;
 
-function listColumnNames(line, delimiter) {
-  return (parseRecord(line, delimiter) ?? []).map((cell) => cell && cleanText(cell).toLowerCase());
+/** A cheap test, which spares most lines a parse with every delimiter. */
+function isCandidate(line) {
+  return line.length <= MAX_HEADER_LENGTH && /month|year/i.test(line);
 }
 
-export function isHeaderLine(line, delimiter) {
-  const names = CANDIDATE_PATTERN.test(line) ? listColumnNames(line, delimiter) : [];
-  return REQUIRED_COLUMNS.every((column) => names.includes(column));
+function countKnownColumns({ columnNames }) {
+  return COLUMNS.filter((column) => columnNames.includes(column)).length;
+}
+
+/** Returns `{ line, delimiter, columnNames }`, or undefined if `line` is not a header. */
+export function parseHeader(line) {
+  if (!isCandidate(line)) {
+    return undefined;
+  }
+  return DELIMITERS.map((delimiter) => {
+    const cells = parseRecord(line, delimiter) ?? [];
+    return { line, delimiter, columnNames: cells.map((cell) => cleanText(cell).toLowerCase()) };
+  }).find((header) => countKnownColumns(header) >= REQUIRED_COLUMNS.length);
 }
 
 function createColumnError(code, column) {
@@ -23,11 +35,11 @@ function createColumnError(code, column) {
   return new RejectedFileError(code, message, { column });
 }
 
-function assertUnambiguous(columnNames) {
+export function assertValidHeader({ columnNames }) {
   // An unknown column beside a missing one can be that column under another name.
   const hasUnknownColumn = columnNames.some((name) => name !== "" && !COLUMNS.includes(name));
   for (const column of COLUMNS) {
-    if (hasUnknownColumn && !columnNames.includes(column)) {
+    if (!columnNames.includes(column) && (hasUnknownColumn || REQUIRED_COLUMNS.includes(column))) {
       throw createColumnError("missingColumn", column);
     }
     if (columnNames.indexOf(column) !== columnNames.lastIndexOf(column)) {
@@ -36,16 +48,14 @@ function assertUnambiguous(columnNames) {
   }
 }
 
-/** Returns the `lineIndex`, `delimiter` and `columnNames` of the first header among `lines`. */
+/** Returns the first header with the most known columns, since a title can name some too. */
 export function findHeader(lines) {
-  const candidates = lines.filter((line) => CANDIDATE_PATTERN.test(line));
-  for (const line of candidates.slice(0, MAX_CANDIDATE_COUNT)) {
-    const delimiter = DELIMITERS.find((character) => isHeaderLine(line, character));
-    if (delimiter) {
-      const columnNames = listColumnNames(line, delimiter);
-      assertUnambiguous(columnNames);
-      return { lineIndex: lines.indexOf(line), delimiter, columnNames };
-    }
+  const candidates = lines.filter(isCandidate).slice(0, MAX_CANDIDATE_COUNT);
+  const headers = candidates.map(parseHeader).filter(Boolean);
+  if (headers.length > 0) {
+    return headers.reduce((bestHeader, header) =>
+      countKnownColumns(header) > countKnownColumns(bestHeader) ? header : bestHeader,
+    );
   }
   // Latin text in UTF-16 without a BOM is valid UTF-8, with a NUL beside each letter.
   if (lines[0].includes("\0")) {

@@ -28,7 +28,7 @@ export function parseRecord(text, delimiter) {
   return cells?.length === 1 ? parseQuotedRecord(cells[0], delimiter) : cells;
 }
 
-function hasUnpairedQuote(line) {
+export function hasUnpairedQuote(line) {
   return line.split('"').length % 2 === 0;
 }
 
@@ -44,15 +44,21 @@ function listQuotedLines(lines, startIndex) {
   return [];
 }
 
+/** Two stray quotes pair up like those of one cell, and would hide the records between them. */
+function hasSeveralRecords(quotedLines, isRecordLine) {
+  const recordLines = quotedLines.filter(isRecordLine);
+  const isInsideCell = (line) => !line.replace(/""/g, "").includes('"');
+  return recordLines.length > 1 || recordLines.some(isInsideCell);
+}
+
 /**
  * Returns the `cells` and `lineCount` of the record at `startIndex`. A malformed quote gives null
- * `cells` and costs one line. A quoted cell can span lines, unless several of them satisfy
- * `isRecordLine`: those are separate records between two stray quotes.
+ * `cells` and costs one line. `isRecordLine` tells whether a line is a whole record on its own.
  */
 export function readRecord(lines, startIndex, { delimiter, isRecordLine }) {
   const singleLineCells = parseRecord(lines[startIndex], delimiter);
   const quotedLines = singleLineCells ? [] : listQuotedLines(lines, startIndex);
-  if (quotedLines.length === 0 || quotedLines.filter(isRecordLine).length > 1) {
+  if (quotedLines.length === 0 || hasSeveralRecords(quotedLines, isRecordLine)) {
     return { cells: singleLineCells, lineCount: 1 };
   }
   const cells = parseRecord(quotedLines.join("\n"), delimiter);

@@ -1,10 +1,10 @@
 import { validateRow } from "../validateRow";
 import { parseCell } from "./cells";
-import { COLUMNS, findHeader, isHeaderLine } from "./header";
+import { assertValidHeader, COLUMNS, findHeader, parseHeader } from "./header";
+import { hasContent } from "./lines";
 import { findMonthByName } from "./monthNames";
-import { parseRecord, readRecord } from "./records";
+import { hasUnpairedQuote, parseRecord, readRecord } from "./records";
 
-const CONTENT_PATTERN = /[^\s,;|"\p{Cc}\p{Cf}]/u;
 const GROUPED_YEAR_PATTERN = /^([12])[., '’](\d{3})(?:[.,]0+)?$/;
 
 function parseRow(cells, { columnNames }, currentDate) {
@@ -17,7 +17,7 @@ function parseRow(cells, { columnNames }, currentDate) {
     }
   }
   // An unquoted delimiter inside a cell shifts the cells after it.
-  if (CONTENT_PATTERN.test(cells.slice(columnNames.length).join(""))) {
+  if (hasContent(cells.slice(columnNames.length).join(""))) {
     return { name: fields.name, reason: "extraCells" };
   }
   const month = findMonthByName(fields.month) ?? fields.month;
@@ -25,34 +25,48 @@ function parseRow(cells, { columnNames }, currentDate) {
   return validateRow({ ...fields, month, year }, currentDate);
 }
 
+/** Reads `line` on its own, and without its quotes if those are malformed. */
+function inspectLine(line, header, currentDate) {
+  const { delimiter } = header;
+  const cells = parseRecord(line, delimiter) ?? parseRecord(line.replace(/"/g, ""), delimiter);
+  const { birthday, name } = parseRow(cells, header, currentDate);
+  return { name: birthday?.name ?? name, isBirthday: birthday !== undefined };
+}
+
+function readRow(lines, index, header, currentDate) {
+  const { cells, lineCount } = readRecord(lines, index, {
+    delimiter: header.delimiter,
+    isRecordLine: (line) => inspectLine(line, header, currentDate).isBirthday,
+  });
+  const result = cells
+    ? parseRow(cells, header, currentDate)
+    : { name: inspectLine(lines[index], header, currentDate).name, reason: "malformedQuote" };
+  return { row: { line: index + 1, ...result }, lineCount };
+}
+
 /** Yields each data row of `lines` as its `line` number with a result like that of `validateRow`. */
 export function* readRows(lines, currentDate) {
-  const header = findHeader(lines);
-  const { delimiter } = header;
+  let header = findHeader(lines);
+  const headerIndex = lines.indexOf(header.line);
 
-  /** Reads `line` on its own, and without its quotes if those are malformed. */
-  function inspectLine(line) {
-    const cells = parseRecord(line, delimiter) ?? parseRecord(line.replace(/"/g, ""), delimiter);
-    const { birthday, name } = parseRow(cells, header, currentDate);
-    return { name: birthday?.name ?? name, isBirthday: birthday !== undefined };
-  }
-  const isRecordLine = (line) => inspectLine(line).isBirthday;
-
-  for (let index = 0; index < lines.length; index += 1) {
-    const text = lines[index];
-    const line = index + 1;
-    if (!CONTENT_PATTERN.test(text) || isHeaderLine(text, delimiter)) {
-      continue;
+  // Sorting a sheet can move its header down. Any other line above the header is a title.
+  for (let index = 0; index < headerIndex; index += 1) {
+    const title = hasContent(lines[index]) ? inspectLine(lines[index], header, currentDate) : null;
+    if (title?.isBirthday) {
+      yield { line: index + 1, name: title.name, reason: "aboveHeader" };
     }
-    if (index > header.lineIndex) {
-      const { cells, lineCount } = readRecord(lines, index, { delimiter, isRecordLine });
-      yield cells
-        ? { line, ...parseRow(cells, header, currentDate) }
-        : { line, name: inspectLine(text).name, reason: "malformedQuote" };
+  }
+
+  for (let index = headerIndex; index < lines.length; index += 1) {
+    // Two lists that were pasted together can order their columns differently.
+    const nextHeader = parseHeader(lines[index]);
+    if (nextHeader) {
+      assertValidHeader(nextHeader);
+      header = nextHeader;
+    } else if (hasContent(lines[index]) || hasUnpairedQuote(lines[index])) {
+      const { row, lineCount } = readRow(lines, index, header, currentDate);
+      yield row;
       index += lineCount - 1;
-    } else if (isRecordLine(text)) {
-      // Sorting a sheet can move its header down. Any other line above the header is a title.
-      yield { line, name: inspectLine(text).name, reason: "aboveHeader" };
     }
   }
 }
