@@ -3,6 +3,7 @@ import { matchContact } from "../../../src/features/contacts/lib/matchContact";
 test.each([
   ["a woman whose name is also a man's genitive", "Θεία Φανή", "Φανή"],
   ["a man whose name is also a woman's genitive", "Θείος Φάνης", "Φάνης"],
+  ["such a man's nickname without an accent", "Theios Mimis", "Μίμης"],
   ["a name before a possessive", "Μαρία μαμά Κώστα", "Μαρία"],
   ["a name after a possessive", "Μαμά του Κώστα Μαρία", "Μαρία"],
   ["a name after a workplace", "Τράπεζα Μαρία", "Μαρία"],

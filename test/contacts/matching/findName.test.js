@@ -6,6 +6,7 @@ const findMatch = (typedWord) => findName(parseWord(typedWord), true);
 test.each([
   ["a Greek homophone", "Δημίτρης", "Δημήτρης"],
   ["keyboard Greeklish", "Panagiwths", "Παναγιώτης"],
+  ['"ngh" for «γγ»', "Evanghelos", "Ευάγγελος"],
   ["a later reading, when the first is a rare name", "Labros", "Λάμπρος"],
   ["an English equivalent in Greek letters", "Τζον", "Γιάννης"],
 ])("is certain of %s", (_, typedWord, name) => {

@@ -3,7 +3,7 @@ import { findNameEntry, isForeignName } from "./nameWords";
 import { getVocativeOfOs } from "./vocativeOfOs";
 
 const WORD_PATTERN = /[0-9A-Za-zÀ-țΆ-ώἀ-ῼ]+/g;
-const SIGMA_ENDING_PATTERN = /.[αάεέηήιίοόυύaehiou][ςσs]$/i;
+const SIGMA_ENDING_PATTERN = /.(?:[αάεέηήιίοόυύaehiouy]|ef)[ςσs]$/i;
 const OS_ENDING_PATTERN = /[οόo].$/i;
 // The endings that show a word outside the name index to be a Greek masculine.
 const GREEK_ENDING_PATTERN = /(?:[αάηήοόέ]|[οε]ύ|ππου)[ςσ]$/i;

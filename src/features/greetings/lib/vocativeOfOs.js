@@ -6,7 +6,7 @@ const KEYS_ENDING_IN_O = new Set(exceptions.endingInO.map(getWordKey));
 const KEYS_ENDING_IN_E = new Set(exceptions.endingInE.map(getWordKey));
 
 const OXYTONE_PATTERN = /ό[ςσ]$/;
-const PAROXYTONE_PATTERN = /[άέήίόύώΐΰ][^αεηιουωϊϋ]*ο[ςσ]$/;
+const PAROXYTONE_PATTERN = /[άέήίόύώΐΰ][^αεηιουωϊϋ]*[οω][ςσ]$/;
 // These two apply to phonetic keys. An I before a vowel is a glide, as in «Γιώργος».
 const TWO_SYLLABLE_PATTERN = /^[^AEIO]*I?(?:OU|[AEIO])[^AEIO]+OS$/;
 const DIMINUTIVE_OR_LOAN_PATTERN = /(?:[AEIU]K|[EI]SK|S|Z|[AE]ND|ARD|EL|E[RS]?T|OLF|OUR|RED)OS$/;

@@ -1,7 +1,7 @@
 import { isRareName } from "../../../calendar/lib/nameIndex";
 import usualMeanings from "../../data/usualMeanings.json";
 
-// A lead of this size decides «Ντίνα» for Κωνσταντίνα over Βαλεντίνα, and leaves «Χάρης» open.
+// A lead of this size decides «Ντίνα» for Κωνσταντίνα over Βαλεντίνα, and leaves «Σάκης» open.
 const DOMINANT_POPULARITY_LEAD = 30;
 
 /** A nickname that is far down in a group's variants is seldom used for that group. */

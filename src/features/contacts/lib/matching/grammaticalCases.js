@@ -24,7 +24,9 @@ function isSurelyNominative(word, entry) {
   if (isRareName(entry) || !word.phoneticKeys.includes(entry.phoneticKey)) {
     return false;
   }
-  return hasStress(word.typed) ? !isStressedDifferently(word.typed, entry.name) : isMainName(entry);
+  return hasStress(word.typed)
+    ? !isStressedDifferently(word.typed, entry.name)
+    : isMainName(entry) || entry.nameDay.gender === "male";
 }
 
 /** Tells whether `word`, which matched `entry`, is likelier a genitive: «Ηλία» is not Ήλια. */
