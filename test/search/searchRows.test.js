@@ -1,20 +1,16 @@
 import { createAutomaticLink } from "../../src/features/contacts/lib/contactLinks";
-import { buildSearchIndex } from "../../src/features/search/lib/searchIndex";
+import { createSearchIndex } from "../../src/features/search/lib/searchIndex";
 import { listSearchRows } from "../../src/features/search/lib/searchRows";
 
 function listResults(
   query,
   { contactLinks = [], currentDate = "2027-01-09", year = null, pageCountByType = {} } = {},
 ) {
-  const steps = buildSearchIndex({ contactLinks, birthdays: [], year: 2027 });
-  let step = steps.next();
-  while (!step.done) {
-    step = steps.next();
-  }
+  const searchIndex = createSearchIndex({ contactLinks, birthdays: [], year: 2027 });
   const period = { currentDate, year };
   return listSearchRows({
     query,
-    searchIndex: step.value,
+    searchIndex,
     pageCountByType,
     period,
     language: "en",

@@ -1,5 +1,5 @@
 import { normalizeText } from "../../../shared/lib/text/normalizeText";
-import { createTextFilter } from "../../../shared/lib/text/textFilter";
+import { createTextIndex } from "../../../shared/lib/text/textIndex";
 import citiesAbroad from "../data/citiesAbroad.json";
 import greekCities from "../data/greekCities.json";
 
@@ -34,10 +34,10 @@ function sortByName(cities, language) {
 
 /** Returns a function from a query in either language to the matching cities, Greece first. */
 export function createCityFilter(language) {
-  return createTextFilter(
+  return createTextIndex(
     [...sortByName(GREEK_CITIES, language), ...sortByName(CITIES_ABROAD, language)],
     ({ name, region }) => `${name.el} ${name.en} ${region.el} ${region.en}`,
-  );
+  ).findItems;
 }
 
 /** Translates the `cityName` setting, which holds a city's English name. */

@@ -1,14 +1,18 @@
-import { useDeferredValue, useEffect, useMemo, useRef } from "react";
+import { useEffect, useMemo, useRef } from "react";
 import { FlatList } from "react-native";
 
 import EmptyState from "../../../shared/components/EmptyState";
+import { useTextSearch } from "../../../shared/hooks/useTextSearch";
 import { getMonth, getYear } from "../../../shared/lib/dates";
-import { createTextFilter } from "../../../shared/lib/text/textFilter";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useLocalDay } from "../../../shared/providers/LocalDayProvider";
 import { listUpcomingBirthdays } from "../lib/upcomingBirthdays";
 import BirthdayListItem from "./BirthdayListItem";
 import BirthdayMonthHeading from "./BirthdayMonthHeading";
+
+function getName({ birthday }) {
+  return birthday.name;
+}
 
 function isSameMonth(firstDate, secondDate) {
   return getMonth(firstDate) === getMonth(secondDate) && getYear(firstDate) === getYear(secondDate);
@@ -22,25 +26,15 @@ export default function BirthdayList({ birthdays, query }) {
   const { strings } = useI18n();
   const { currentDate } = useLocalDay();
   const listRef = useRef(null);
-  const isSearching = query !== null;
-  const deferredQuery = useDeferredValue(query ?? "");
-  const filterItems = useMemo(
-    () =>
-      createTextFilter(listUpcomingBirthdays(birthdays, currentDate), (item) => item.birthday.name),
+  const allItems = useMemo(
+    () => listUpcomingBirthdays(birthdays, currentDate),
     [birthdays, currentDate],
   );
-  const items = useMemo(() => filterItems(deferredQuery), [filterItems, deferredQuery]);
-
-  useEffect(() => {
-    if (isSearching) {
-      // Builds the index of the filter, so that the first keystroke does not have to.
-      filterItems("a");
-    }
-  }, [filterItems, isSearching]);
+  const items = useTextSearch(allItems, getName, query ?? "");
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [deferredQuery]);
+  }, [query]);
 
   function renderItem({ item, index }) {
     const followsRow = index > 0 && items[index - 1].daysLeft > 0;

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
+import ReadErrorNotice from "../../../shared/components/ReadErrorNotice";
 import { useI18n } from "../../../shared/providers/I18nProvider";
-import ReadErrorNotice from "../../greetings/components/ReadErrorNotice";
 import { useStoredBirthdaysQuery } from "../queries/birthdayQueries";
 
 /** Renders nothing unless the last read of the stored birthdays failed. */

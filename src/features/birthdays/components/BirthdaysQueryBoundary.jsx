@@ -28,7 +28,7 @@ export default function BirthdaysQueryBoundary({ children }) {
           <Button
             tone="neutral"
             className="min-w-48 max-w-full"
-            label={strings.birthdays.recoverData}
+            label={strings.common.recoverData}
             onPress={() => navigation.navigate("DataRecovery")}
           />
         </EmptyState>

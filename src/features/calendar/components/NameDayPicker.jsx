@@ -1,9 +1,10 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useDeferredValue, useEffect, useMemo, useState } from "react";
 
 import EmptyState from "../../../shared/components/EmptyState";
 import SearchSheet from "../../../shared/components/sheets/SearchSheet";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { listNameDayOptions } from "../lib/nameDayOptions";
+import { prepareCalendarSearch } from "../lib/searchNameDays";
 import NameDayOption from "./NameDayOption";
 
 /** A sheet that finds any feast of a name. It calls `onSelect(nameDay)`, then `onClose`. */
@@ -12,6 +13,10 @@ export default function NameDayPicker({ initialQuery = "", onSelect, onClose }) 
   const [query, setQuery] = useState(initialQuery);
   const deferredQuery = useDeferredValue(query);
   const options = useMemo(() => listNameDayOptions(deferredQuery), [deferredQuery]);
+
+  useEffect(() => {
+    prepareCalendarSearch();
+  }, []);
 
   function selectNameDay(nameDay) {
     onSelect(nameDay);

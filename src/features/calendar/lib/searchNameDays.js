@@ -1,7 +1,8 @@
+import { yieldToEventLoop } from "../../../shared/lib/chunks";
 import { groupBy } from "../../../shared/lib/groupBy";
 import { isWithinEditDistance } from "../../../shared/lib/text/editDistance";
 import { getPhoneticKey, listPhoneticKeys } from "../../../shared/lib/text/phoneticKeys";
-import { createTextFilter, listQueryWords } from "../../../shared/lib/text/textFilter";
+import { createTextIndex, listQueryWords } from "../../../shared/lib/text/textIndex";
 import { listNameDays } from "./nameDays";
 import { getNameIndex, isMainName } from "./nameIndex";
 
@@ -12,8 +13,25 @@ const MIN_ENGLISH_PREFIX_LENGTH = 3;
 const MIN_LENGTH_FOR_ONE_EDIT = 3;
 const MIN_LENGTH_FOR_TWO_EDITS = 6;
 
-let filterEntries = null;
-let filterFeasts = null;
+let spellingIndex = null;
+let feastIndex = null;
+
+function getSpellingIndex() {
+  spellingIndex ??= createTextIndex(getNameIndex().entries, (entry) => entry.spelling);
+  return spellingIndex;
+}
+
+function getFeastIndex() {
+  feastIndex ??= createTextIndex(listFeastNameDays(), getFeastText);
+  return feastIndex;
+}
+
+/** Builds the indexes in the background, so that the first keystroke does not have to. */
+export async function prepareCalendarSearch() {
+  await yieldToEventLoop();
+  await getSpellingIndex().prepareTerms();
+  await getFeastIndex().prepareTerms();
+}
 
 /** Keeps the first entry of each name group. */
 function createResults(entries, maxCount) {
@@ -48,8 +66,9 @@ function listEnglishPrefixMatches(word) {
 }
 
 function listPrefixMatches(word) {
-  filterEntries ??= createTextFilter(getNameIndex().entries, (entry) => entry.spelling);
-  const matches = sortByPopularity(filterEntries(word).concat(listEnglishPrefixMatches(word)));
+  const matches = sortByPopularity(
+    getSpellingIndex().findItems(word).concat(listEnglishPrefixMatches(word)),
+  );
   // «μπ» lists Μπάμπης before Μπίλης, a minor variant of a more popular name.
   const mainMatches = matches.filter(isMainName);
   // «ε» lists Ελένη before Αικατερίνη, which only sounds as if it began so.
@@ -90,8 +109,7 @@ export function searchFeasts(query) {
   if (listQueryWords(query).length === 0) {
     return [];
   }
-  filterFeasts ??= createTextFilter(listFeastNameDays(), getFeastText);
-  return filterFeasts(query).slice(0, MAX_RESULT_COUNT);
+  return getFeastIndex().findItems(query, MAX_RESULT_COUNT);
 }
 
 /** A main name may be two edits away, or differ in its first sound. Any other name is one away. */

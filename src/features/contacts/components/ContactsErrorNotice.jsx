@@ -1,6 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-
 import Notice from "../../../shared/components/Notice";
+import ReadErrorNotice from "../../../shared/components/ReadErrorNotice";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useRetryContactsRead } from "../hooks/useRetryContactsRead";
 import { useLinkRecordsQuery } from "../queries/linkQueries";
@@ -8,24 +7,15 @@ import { useLinkRecordsQuery } from "../queries/linkQueries";
 /** Explains the `isError` of `useContactLinks`. */
 export default function ContactsErrorNotice() {
   const { strings } = useI18n();
-  const navigation = useNavigation();
   const retryRead = useRetryContactsRead();
-  const { isError: areChoicesUnreadable, refetch: refetchChoices } = useLinkRecordsQuery();
+  const linkRecordsQuery = useLinkRecordsQuery();
 
-  async function recoverChoices() {
-    const { isError } = await refetchChoices();
-    if (isError) {
-      navigation.navigate("DataRecovery");
-    }
+  if (linkRecordsQuery.isError) {
+    return (
+      <ReadErrorNotice query={linkRecordsQuery} message={strings.contacts.choicesUnreadable} />
+    );
   }
-
-  return areChoicesUnreadable ? (
-    <Notice
-      isError
-      message={strings.contacts.choicesUnreadable}
-      action={{ label: strings.contacts.recoverChoices, onPress: recoverChoices }}
-    />
-  ) : (
+  return (
     <Notice
       isError
       message={strings.contacts.readFailed}

@@ -1,4 +1,4 @@
-import { mapInChunks } from "./chunks";
+import { mapInChunks } from "../../../shared/lib/chunks";
 import { createAutomaticLink } from "./contactLinks";
 import { matchContact } from "./matchContact";
 import { mergeDuplicates } from "./mergeDuplicates";

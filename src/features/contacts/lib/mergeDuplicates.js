@@ -1,5 +1,5 @@
 import { groupBy } from "../../../shared/lib/groupBy";
-import { mapInChunks } from "./chunks";
+import { mapInChunks } from "../../../shared/lib/chunks";
 import { getNameHash, getNumberKey } from "./contactFingerprint";
 
 function mergeContacts([contact, ...duplicates]) {

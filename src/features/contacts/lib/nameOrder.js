@@ -2,7 +2,7 @@
 import { memoizeByWord } from "../../../shared/lib/text/memoizeByWord";
 import { normalizeText } from "../../../shared/lib/text/normalizeText";
 import { transliterateToLatin } from "../../../shared/lib/text/transliterate";
-import { mapInChunks } from "./chunks";
+import { mapInChunks } from "../../../shared/lib/chunks";
 
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
 

@@ -2,10 +2,10 @@ import { View } from "react-native";
 
 import Pill from "../../../shared/components/Pill";
 import Typography from "../../../shared/components/Typography";
+import ReadErrorNotice from "../../../shared/components/ReadErrorNotice";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useUngreetedCelebrants } from "../hooks/useUngreetedCelebrants";
 import { useGreetingRecordsQuery } from "../queries/greetingQueries";
-import ReadErrorNotice from "./ReadErrorNotice";
 
 /** The heading of today's `celebrants`, with the count of those who were greeted. */
 export default function CelebrantsHeader({ celebrants }) {

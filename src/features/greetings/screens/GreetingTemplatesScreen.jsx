@@ -2,6 +2,7 @@ import { ScrollView } from "react-native";
 
 import Button from "../../../shared/components/Button";
 import StackScreen from "../../../shared/components/StackScreen";
+import ReadErrorNotice from "../../../shared/components/ReadErrorNotice";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import {
   useSettings,
@@ -10,7 +11,6 @@ import {
 } from "../../../shared/settings/settingsQueries";
 import { showDialog } from "../../../shared/stores/dialogStore";
 import { showToast } from "../../../shared/stores/toastStore";
-import ReadErrorNotice from "../components/ReadErrorNotice";
 import TemplateSection from "../components/TemplateSection";
 import { OCCASIONS } from "../lib/templates";
 

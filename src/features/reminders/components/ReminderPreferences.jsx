@@ -6,7 +6,7 @@ import SwitchPreference from "../../../shared/components/preferences/SwitchPrefe
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useServices } from "../../../shared/providers/ServicesProvider";
 import { useSettingsQuery } from "../../../shared/settings/settingsQueries";
-import { useReminderPeople } from "../hooks/useReminderPeople";
+import { usePeople } from "../../agenda/hooks/usePeople";
 import { useReminderSwitch } from "../hooks/useReminderSwitch";
 import { useSendTestNotificationMutation } from "../queries/notificationQueries";
 import DeliveryHelpPreference from "./DeliveryHelpPreference";
@@ -19,7 +19,7 @@ export default function ReminderPreferences() {
   const { notifications } = useServices();
   const { isEnabled, setEnabled } = useReminderSwitch();
   const { mutate: sendTestNotification } = useSendTestNotificationMutation();
-  const { isError: isPeopleError } = useReminderPeople();
+  const { isError: isPeopleError } = usePeople();
   const { isError: isSettingsError } = useSettingsQuery();
   const isDataIncomplete = isEnabled && (isPeopleError || isSettingsError);
 

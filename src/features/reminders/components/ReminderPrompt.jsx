@@ -1,7 +1,7 @@
 import PromptCard from "../../../shared/components/PromptCard";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useSettings, useUpdateSettingsMutation } from "../../../shared/settings/settingsQueries";
-import { useReminderPeople } from "../hooks/useReminderPeople";
+import { usePeople } from "../../agenda/hooks/usePeople";
 import {
   useNotificationsPermissionQuery,
   useRequestNotificationsPermissionMutation,
@@ -11,7 +11,7 @@ import {
 export default function ReminderPrompt() {
   const { prompt } = useI18n().strings.reminders;
   const { reminderEnabled, reminderTime, reminderCardDismissed } = useSettings();
-  const { contactLinks, birthdays } = useReminderPeople();
+  const { contactLinks, birthdays } = usePeople();
   const { data: permissionStatus } = useNotificationsPermissionQuery();
   const { mutate: requestPermission } = useRequestNotificationsPermissionMutation();
   const { mutate: updateSettings } = useUpdateSettingsMutation();

@@ -13,7 +13,7 @@ import {
   useRescheduleMutation,
   useScheduleStatus,
 } from "../queries/scheduleQueries";
-import { useReminderPeople } from "./useReminderPeople";
+import { usePeople } from "../../agenda/hooks/usePeople";
 
 /** Lets the screen render first, and joins the queries that settle together into one run. */
 const DEBOUNCE_MS = 300;
@@ -25,7 +25,7 @@ function useRescheduleOnChange() {
   const { data: settings } = useSettingsQuery();
   const { data: permissionStatus, dataUpdatedAt: permissionReadAt } =
     useNotificationsPermissionQuery();
-  const { contactLinks, birthdays, isLoading, isError } = useReminderPeople();
+  const { contactLinks, birthdays, isLoading, isError } = usePeople();
   const { mutate: rescheduleReminders } = useRescheduleMutation();
 
   useEffect(() => {

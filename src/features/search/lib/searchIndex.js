@@ -1,73 +1,44 @@
-import { createTextFilter } from "../../../shared/lib/text/textFilter";
+import { createTextIndex } from "../../../shared/lib/text/textIndex";
 import { listPublicHolidays } from "../../calendar/lib/holidays";
 import { findNameDay } from "../../calendar/lib/nameDays";
-import { searchFeasts, searchNameDays } from "../../calendar/lib/searchNameDays";
+import { prepareCalendarSearch } from "../../calendar/lib/searchNameDays";
 import { listWorldDays } from "../../calendar/lib/worldDays";
-import { splitIntoChunks } from "../../contacts/lib/chunks";
 import { listNameDayIds } from "../../contacts/lib/contactLinks";
 
-// A text filter indexes its items on its first query.
-const WARM_UP_QUERY = "a";
-
-function createIndexedFilter(items, getText) {
-  const filterItems = createTextFilter(items, getText);
-  filterItems(WARM_UP_QUERY);
-  return filterItems;
-}
-
-function createTitleFilter(observances) {
-  return createIndexedFilter(observances, ({ title, titleEn }) => `${title} ${titleEn}`);
+function getBothTitles({ title, titleEn }) {
+  return `${title} ${titleEn}`;
 }
 
 function listContactOccasions(contactLink) {
-  const { displayName } = contactLink;
-  return listNameDayIds(contactLink).map((nameDayId) => ({ displayName, contactLink, nameDayId }));
+  return listNameDayIds(contactLink).map((nameDayId) => ({ contactLink, nameDayId }));
 }
 
 function listBirthdayOccasions(birthday) {
   const nameDayIds = findNameDay(birthday.nameDayId) ? [null, birthday.nameDayId] : [null];
-  return nameDayIds.map((nameDayId) => ({ displayName: birthday.name, birthday, nameDayId }));
+  return nameDayIds.map((nameDayId) => ({ birthday, nameDayId }));
 }
 
-function* createOccasionFilters(people, listOccasions) {
-  const filters = [];
-  for (const chunk of splitIntoChunks(people)) {
-    const occasions = chunk.flatMap(listOccasions);
-    filters.push(createIndexedFilter(occasions, (occasion) => occasion.displayName));
-    yield;
-  }
-  return filters;
-}
-
-/** Stops at the chunk that brings the count of matches to `minCount`. */
-function filterChunks(chunkFilters, query, minCount) {
-  const matches = [];
-  for (const filterChunk of chunkFilters) {
-    matches.push(...filterChunk(query));
-    if (matches.length >= minCount) {
-      break;
-    }
-  }
-  return matches;
-}
-
-/**
- * Indexes the calendar and the user's people, and yields after each chunk so that the caller can
- * handle input in between. Returns `{ filterHolidays, filterWorldDays, filterOccasions }`.
- * An occasion has a `contactLink` or a `birthday`, and a `nameDayId` that is null for a birthday.
- */
-export function* buildSearchIndex({ contactLinks, birthdays, year }) {
-  searchNameDays(WARM_UP_QUERY);
-  yield;
-  searchFeasts(WARM_UP_QUERY);
-  yield;
-  const occasionFilters = [
-    ...(yield* createOccasionFilters(birthdays, listBirthdayOccasions)),
-    ...(yield* createOccasionFilters(contactLinks, listContactOccasions)),
-  ];
+/** Indexes the observances of `year` and the user's people. */
+export function createSearchIndex({ contactLinks, birthdays, year }) {
+  const holidayIndex = createTextIndex(listPublicHolidays(year), getBothTitles);
+  const worldDayIndex = createTextIndex(listWorldDays(year), getBothTitles);
+  const birthdayIndex = createTextIndex(birthdays, (birthday) => birthday.name);
+  const linkIndex = createTextIndex(contactLinks, (link) => link.displayName);
   return {
-    filterHolidays: createTitleFilter(listPublicHolidays(year)),
-    filterWorldDays: createTitleFilter(listWorldDays(year)),
-    filterOccasions: (query, minCount) => filterChunks(occasionFilters, query, minCount),
+    findHolidays: holidayIndex.findItems,
+    findWorldDays: worldDayIndex.findItems,
+
+    /** An occasion has a `contactLink` or a `birthday`, and a `nameDayId`, null for a birthday. */
+    findOccasions: (query, maxPeopleCount) => [
+      ...birthdayIndex.findItems(query, maxPeopleCount).flatMap(listBirthdayOccasions),
+      ...linkIndex.findItems(query, maxPeopleCount).flatMap(listContactOccasions),
+    ],
+
+    async prepareTerms() {
+      await prepareCalendarSearch();
+      for (const textIndex of [holidayIndex, worldDayIndex, birthdayIndex, linkIndex]) {
+        await textIndex.prepareTerms();
+      }
+    },
   };
 }

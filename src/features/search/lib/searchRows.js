@@ -10,7 +10,7 @@ function listSections({ query, searchIndex, pageCountByType, period }) {
   }
   // One match beyond the visible ones tells that there is a further page.
   const minPeopleCount = (1 + (pageCountByType.people ?? 0)) * PAGE_SIZE + 1;
-  return searchIndex ? listSearchSections(query, searchIndex, minPeopleCount) : [];
+  return listSearchSections(query, searchIndex, minPeopleCount);
 }
 
 /**

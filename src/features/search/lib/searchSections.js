@@ -1,4 +1,4 @@
-import { listQueryWords } from "../../../shared/lib/text/textFilter";
+import { listQueryWords } from "../../../shared/lib/text/textIndex";
 import { compareByDate } from "../../calendar/lib/compareByDate";
 import { listNameDays } from "../../calendar/lib/nameDays";
 import { searchFeasts, searchNameDays } from "../../calendar/lib/searchNameDays";
@@ -17,10 +17,10 @@ export function listSearchSections(query, searchIndex, minPeopleCount) {
   }
   const nameSection = { type: "names", matches: searchNameDays(query) };
   const otherSections = [
-    { type: "people", matches: searchIndex.filterOccasions(query, minPeopleCount) },
-    { type: "holidays", matches: searchIndex.filterHolidays(query) },
+    { type: "people", matches: searchIndex.findOccasions(query, minPeopleCount) },
+    { type: "holidays", matches: searchIndex.findHolidays(query) },
     { type: "feasts", matches: searchFeasts(query) },
-    { type: "worldDays", matches: searchIndex.filterWorldDays(query) },
+    { type: "worldDays", matches: searchIndex.findWorldDays(query) },
   ];
   // A name matches one word of a query such as «Μεγάλη Παρασκευή», and the rest match every word.
   const sections =

@@ -6,6 +6,7 @@ import { useI18n } from "../../../shared/providers/I18nProvider";
 import ContactPreferences from "../../contacts/components/ContactPreferences";
 import TemplatePreference from "../../greetings/components/TemplatePreference";
 import ReminderPreferences from "../../reminders/components/ReminderPreferences";
+import BackupPreferences from "../../backup/components/BackupPreferences";
 import AppearancePreferences from "../components/AppearancePreferences";
 import AppPreferences from "../components/AppPreferences";
 
@@ -19,6 +20,7 @@ export default function SettingsScreen() {
           <ContactPreferences />
           <TemplatePreference />
         </PreferenceGroup>
+        <BackupPreferences />
         <AppearancePreferences />
         <AppPreferences />
       </ScrollView>

@@ -15,7 +15,6 @@ export default {
   noResultsMessage: "Δοκίμασε λιγότερα γράμματα, σε ελληνικά ή greeklish.",
   readFailedTitle: "Τα γενέθλια δεν διαβάστηκαν",
   readFailedMessage: "Δεν διαγράφηκε τίποτα. Δοκίμασε ξανά ή ανάκτησε τα δεδομένα σου.",
-  recoverData: "Ανάκτηση δεδομένων",
   limitReached: (maxCount) =>
     `Δεν προστέθηκε τίποτα: το Ρόδι χωρά έως ${maxCount} γενέθλια. Διάγραψε πρώτα κάποια.`,
   form: {

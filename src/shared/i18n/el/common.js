@@ -16,6 +16,7 @@ export default {
   loading: "Φόρτωση",
   notNow: "Όχι τώρα",
   outOf: "από",
+  recoverData: "Ανάκτηση δεδομένων",
   retry: "Δοκίμασε ξανά",
   save: "Αποθήκευση",
   undo: "Αναίρεση",

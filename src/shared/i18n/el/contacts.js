@@ -22,7 +22,6 @@ export default {
   readFailed: "Οι επαφές σου δεν διαβάστηκαν.",
   choicesUnreadable:
     "Οι επιλογές σου για τις επαφές δεν διαβάστηκαν. Βλέπεις μόνο τις αυτόματες αντιστοιχίσεις.",
-  recoverChoices: "Διόρθωσέ το",
   limitedAccess: "Το Ρόδι βλέπει μόνο τις επαφές που έχεις διαλέξει.",
   shareMoreContacts: "Διάλεξε κι άλλες",
   noContacts: {

@@ -33,7 +33,6 @@ export default {
   ignore: "Απόκρυψη επαφής",
   ignored: (displayName) => `Η επαφή κρύφτηκε: ${displayName}`,
   marksUnreadable: "Το Ρόδι δεν μπόρεσε να διαβάσει σε ποιους ευχήθηκες.",
-  recoverData: "Διόρθωσέ το",
   phoneLabels: {
     mobile: "Κινητό",
     home: "Σπίτι",

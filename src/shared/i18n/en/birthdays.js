@@ -15,7 +15,6 @@ export default {
   noResultsMessage: "Try fewer letters, in Greek or Latin.",
   readFailedTitle: "Your birthdays couldn’t be read",
   readFailedMessage: "Nothing was deleted. Try again, or recover your data.",
-  recoverData: "Recover data",
   limitReached: (maxCount) =>
     `Nothing was added: Rodi holds up to ${maxCount} birthdays. Delete some first.`,
   form: {

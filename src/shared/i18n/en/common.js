@@ -16,6 +16,7 @@ export default {
   loading: "Loading",
   notNow: "Not now",
   outOf: "of",
+  recoverData: "Recover data",
   retry: "Try again",
   save: "Save",
   undo: "Undo",

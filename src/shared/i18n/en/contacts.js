@@ -21,7 +21,6 @@ export default {
   allowAccess: "Allow contacts",
   readFailed: "Your contacts couldn’t be read.",
   choicesUnreadable: "Your choices for contacts couldn’t be read, so only automatic matches show.",
-  recoverChoices: "Fix this",
   limitedAccess: "Rodi sees only the contacts you shared with it.",
   shareMoreContacts: "Share more contacts",
   noContacts: {

@@ -33,7 +33,6 @@ export default {
   ignore: "Ignore this contact",
   ignored: (displayName) => `Ignored: ${displayName}`,
   marksUnreadable: "Rodi couldn’t read whom you’ve greeted.",
-  recoverData: "Fix this",
   phoneLabels: {
     mobile: "Mobile",
     home: "Home",

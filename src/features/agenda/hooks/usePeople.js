@@ -1,8 +1,8 @@
 import { useBirthdays } from "../../birthdays/hooks/useBirthdays";
 import { useContactLinks } from "../../contacts/hooks/useContactLinks";
 
-/** Returns everyone who can be announced. While `isLoading` or `isError`, some may be missing. */
-export function useReminderPeople() {
+/** Returns everyone who can celebrate. While `isLoading` or `isError`, some may be missing. */
+export function usePeople() {
   const linksResult = useContactLinks();
   const birthdaysResult = useBirthdays();
   return {

@@ -1,4 +1,4 @@
-import { createTextFilter } from "../../../src/shared/lib/text/textFilter";
+import { createTextIndex } from "../../../src/shared/lib/text/textIndex";
 
 const NAMES = [
   "Γιώργος Π.",
@@ -9,7 +9,7 @@ const NAMES = [
   "Олег",
   "Taxi 18300",
 ];
-const filterNames = createTextFilter(NAMES, (name) => name);
+const filterNames = createTextIndex(NAMES, (name) => name).findItems;
 
 test.each(["giorg", "γιωργ", "ΓΙΏΡ", "yorg", "giwr"])("%s finds both alphabets", (query) => {
   expect(filterNames(query)).toEqual(["Γιώργος Π.", "Giorgos Lekkas"]);
@@ -48,12 +48,13 @@ test("reads regular-expression symbols as text", () => {
 
 test("reads no text before the first query", () => {
   const getText = jest.fn((name) => name);
-  createTextFilter(NAMES, getText)("");
+  createTextIndex(NAMES, getText).findItems("");
   expect(getText).not.toHaveBeenCalled();
 });
 
 test("reads each text once", () => {
   const getText = jest.fn((name) => name);
-  ["g", "gi", "gio"].forEach(createTextFilter(NAMES, getText));
+  const { findItems } = createTextIndex(NAMES, getText);
+  ["g", "gi", "gio"].forEach((query) => findItems(query));
   expect(getText).toHaveBeenCalledTimes(NAMES.length);
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
-import Notice from "../../../shared/components/Notice";
-import { useI18n } from "../../../shared/providers/I18nProvider";
+import { useI18n } from "../providers/I18nProvider";
+import Notice from "./Notice";
 
 /** Reads a failed `query` of stored data again, and opens recovery if it still fails. */
 export default function ReadErrorNotice({ query, message }) {
@@ -18,7 +18,7 @@ export default function ReadErrorNotice({ query, message }) {
     <Notice
       isError
       message={message}
-      action={{ label: strings.greetings.recoverData, onPress: recoverData }}
+      action={{ label: strings.common.recoverData, onPress: recoverData }}
     />
   );
 }
