@@ -83,3 +83,11 @@ test("shares the preserved text from Settings after starting afresh", async () =
   await pressButton(/^Data recovery/);
   expect(await shareUnreadableData(services)).toContain("{Ελένη");
 });
+
+test("returns to Settings, not to the refused import, after a recovery", async () => {
+  await importBytes(await renderSettings({ storedEntries }), createCsvBytes("Anna,1,6,,"));
+  await pressButton("Open data recovery");
+  await startAfresh();
+  await pressButton("Done");
+  expect(screen.getByRole("button", { name: "File format" })).toBeOnTheScreen();
+});

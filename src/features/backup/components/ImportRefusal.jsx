@@ -10,7 +10,6 @@ import { MAX_LINK_COUNT } from "../../contacts/lib/linkStorage";
 import { COLUMNS } from "../lib/csv/header";
 import { MAX_FILE_MEGABYTES } from "../lib/fileText";
 import { useImportMutation } from "../queries/importMutations";
-import UnreadableDataNotice from "./UnreadableDataNotice";
 
 export default function ImportRefusal({ fileName, refusal, isRecovery }) {
   const navigation = useNavigation();
@@ -29,7 +28,7 @@ export default function ImportRefusal({ fileName, refusal, isRecovery }) {
         <Pill tone="neutral" icon="document-outline" label={fileName} />
       </EmptyState>
       {refusal.code === "unreadableStorage" ? (
-        <UnreadableDataNotice />
+        <Button label={backup.recovery.open} onPress={() => navigation.replace("DataRecovery")} />
       ) : (
         <>
           <Button label={backup.import.chooseAnother} disabled={isPending} onPress={importFile} />
