@@ -1,3 +1,4 @@
+import { memoizeByWord } from "../../../../shared/lib/text/memoizeByWord";
 import { normalizeText } from "../../../../shared/lib/text/normalizeText";
 import { listPhoneticKeys } from "../../../../shared/lib/text/phoneticKeys";
 import { hasGreekLetters } from "../../../../shared/lib/text/transliterate";
@@ -17,6 +18,8 @@ const GENDER_BY_ROLE = new Map([
 ]);
 const OWNED_ROLES = [...GENDER_BY_ROLE.keys(), WORD_ROLES.description, WORD_ROLES.business];
 const BUSINESS_ROLES = [WORD_ROLES.business, WORD_ROLES.stop];
+
+const listKeys = memoizeByWord((word) => listPhoneticKeys(normalizeText(word)));
 
 /** An unlisted word owns a genitive only in Greek, since "Lekkas Dimitri" is a full name. */
 function mayBeOwned(word) {
@@ -58,7 +61,6 @@ function mayStartPhrase({ entries }) {
 
 /** «Αγάπη μου» and «Μαρίνα Ζέας» are not people with those names. */
 function formsPhrase({ entries }, nextWord) {
-  const listKeys = (word) => listPhoneticKeys(normalizeText(word));
   const nextKeys = listKeys(nextWord.typed);
   return phrases[entries[0].name].some((secondWord) => nextKeys.includes(listKeys(secondWord)[0]));
 }
