@@ -7,5 +7,7 @@ module.exports = [
   { name: "today-failing", parameters: { scenario: "failing" } },
   { name: "today-quiet", parameters: { scenario: "empty", date: "2027-01-04" } },
   { name: "today-busy", parameters: { scenario: "busy", date: "2027-01-07" } },
+  { name: "today-easter", parameters: { date: "2027-05-02" } },
+  { name: "today-all-names", open: (page) => page.getByText(/^\+\d+$/).click() },
   { name: "today-next-days", open: (page, strings) => pressButton(page, strings.today.nextDays) },
 ];
