@@ -32,7 +32,7 @@ test("logs the time, type, code and frames of a Hermes error", async () => {
     time: "2027-01-09T08:00:00.000Z",
     errorType: "TypeError",
     code: "ERR_CONTACTS",
-    stackFrames: ["render (index.bundle:1:52)"],
+    stackFrames: ["render (1:52)"],
   });
 });
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Touchable from "../../shared/components/Touchable";
 import Typography from "../../shared/components/Typography";
+import { useIsLargeText } from "../../shared/hooks/useIsLargeText";
 import { hideToast, useToastStore } from "../../shared/stores/toastStore";
 import { useKeyboardHeight } from "../hooks/useKeyboardHeight";
 
@@ -16,6 +17,7 @@ const BOTTOM_MARGIN = 84;
 export default function Toast() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
@@ -40,13 +42,13 @@ export default function Toast() {
   return (
     <View className="absolute inset-x-margin" style={{ bottom }}>
       <Animated.View entering={FadeInDown.duration(180)}>
-        <View className="min-h-touch flex-row items-center rounded-button bg-textPrimary">
+        <View className="min-h-touch flex-row flex-wrap items-center justify-end rounded-button bg-textPrimary">
           <Typography
             role="alert"
             variant="label"
             weight="medium"
             color="background"
-            className="flex-1 px-4 py-3"
+            className={`px-4 py-3 ${isLargeText ? "w-full" : "flex-1"}`}
           >
             {toast.message}
           </Typography>

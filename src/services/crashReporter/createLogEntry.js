@@ -1,8 +1,8 @@
 const MAX_FRAME_COUNT = 12;
 /** A constant such as `ERR_NO_PERMISSION`. Anything else could hold a name or a number. */
 const IDENTIFIER_PATTERN = /^[A-Za-z_]{1,64}$/;
-/** Captures `render` and `index.bundle:1:52` from `at render (address at /app/index.bundle:1:52)`. */
-const FRAME_PATTERN = /^\s+at (.+?) \(.*?([^/\\ ]+:\d+:\d+)\)$/;
+/** Captures `render` and `1:52` from `at render (address at /app/index.bundle:1:52)`. */
+const FRAME_PATTERN = /^\s+at (.+?) \(.*:(\d+:\d+)\)$/;
 
 function getIdentifier(value) {
   return typeof value === "string" && IDENTIFIER_PATTERN.test(value) ? value : null;

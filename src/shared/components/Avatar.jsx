@@ -15,7 +15,7 @@ export default function Avatar({ displayName, photoUri, tone = "accent" }) {
       className={`h-11 w-11 items-center justify-center overflow-hidden rounded-full ${containerClass}`}
     >
       {initials ? (
-        <Typography variant="initials" color={contentColor}>
+        <Typography variant="compact" color={contentColor}>
           {initials}
         </Typography>
       ) : (

@@ -9,7 +9,9 @@ const VARIANTS = {
   body: { sizeClass: "text-body", defaultWeight: "regular" },
   label: { sizeClass: "text-label", defaultWeight: "semibold" },
   caption: { sizeClass: "text-caption", defaultWeight: "medium" },
-  initials: { sizeClass: "text-initials", defaultWeight: "semibold" },
+  // These sit in shapes that cannot grow, such as an avatar or a cell of the month grid.
+  compact: { sizeClass: "text-compact", defaultWeight: "semibold" },
+  compactCaption: { sizeClass: "text-compactCaption", defaultWeight: "medium" },
   tab: { sizeClass: "text-tab", defaultWeight: "medium" },
 };
 

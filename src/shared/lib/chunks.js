@@ -9,7 +9,7 @@ export function yieldToEventLoop() {
 export async function mapInChunks(items, transform) {
   const results = [];
   for (const item of items) {
-    results.push(transform(item));
+    results.push(transform(item, results.length));
     if (results.length % CHUNK_SIZE === 0) {
       await yieldToEventLoop();
     }

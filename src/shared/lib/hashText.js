@@ -1,4 +1,4 @@
-/** 32-bit FNV-1a, as at most seven characters. */
+/** 32-bit FNV-1a, as at most seven characters. Stored fingerprints depend on its exact result. */
 export function hashText(text) {
   let hash = 0x811c9dc5;
   for (let index = 0; index < text.length; index++) {

@@ -61,6 +61,7 @@ export default function MonthAgenda({ initialDate = null }) {
         </View>
       }
       ListEmptyComponent={isLoading ? <SkeletonRows rowCount={1} /> : null}
+      windowSize={5}
       contentContainerClassName="px-margin pb-4"
     />
   );

@@ -6,9 +6,6 @@ import { useI18n } from "../../../shared/providers/I18nProvider";
 import { COLUMN_WEEKDAYS, splitIntoWeeks } from "../lib/monthGrid";
 import MonthGridCell from "./MonthGridCell";
 
-// Seven columns must fit the width of a small phone.
-const MAX_FONT_SCALE = 1.4;
-
 /** @prop {object[]} days The days of one month, from `buildAgenda`. */
 export default function MonthGrid({ days, selectedDate, onSelect }) {
   const { strings } = useI18n();
@@ -18,9 +15,9 @@ export default function MonthGrid({ days, selectedDate, onSelect }) {
         {COLUMN_WEEKDAYS.map((weekday) => (
           <Typography
             key={weekday}
-            variant="caption"
+            variant="compactCaption"
             color={weekday === SUNDAY ? "accent" : "textSecondary"}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+
             className="flex-1 text-center"
           >
             {strings.dates.shortWeekdays[weekday]}
@@ -36,7 +33,7 @@ export default function MonthGrid({ days, selectedDate, onSelect }) {
                 day={day}
                 weekday={COLUMN_WEEKDAYS[columnIndex]}
                 isSelected={day.date === selectedDate}
-                maxFontScale={MAX_FONT_SCALE}
+
                 onPress={() => onSelect(day.date)}
               />
             ) : (

@@ -10,7 +10,7 @@ import { listMarkerTypes } from "../lib/monthGrid";
 import DayMarker from "./DayMarker";
 
 /** Today is a filled circle, and the selected day has a ring. */
-export default function MonthGridCell({ day, weekday, isSelected, maxFontScale, onPress }) {
+export default function MonthGridCell({ day, weekday, isSelected, onPress }) {
   const { language, strings } = useI18n();
   const isToday = day.date === useLocalDay().currentDate;
   const markerTypes = listMarkerTypes(day);
@@ -33,7 +33,7 @@ export default function MonthGridCell({ day, weekday, isSelected, maxFontScale, 
         <Typography
           weight={isToday || isSelected ? "bold" : "medium"}
           color={isToday ? "onAccent" : weekdayColor}
-          maxFontSizeMultiplier={maxFontScale}
+          variant="compact"
         >
           {getDayOfMonth(day.date)}
         </Typography>

@@ -23,6 +23,7 @@ export default function ImportReport({ fileName, report }) {
         renderItem={({ item }) => <SkippedRow row={item} />}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={<ImportSummary fileName={fileName} report={report} />}
+        windowSize={5}
         contentContainerClassName={`grow px-margin pb-2 ${report.skippedRows.length === 0 ? "justify-center" : ""}`}
       />
       <View className="px-margin pb-4 pt-2">

@@ -56,7 +56,7 @@ export default function BirthdayList({ birthdays, query }) {
       keyExtractor={(item) => item.birthday.id}
       renderItem={renderItem}
       initialNumToRender={12}
-      windowSize={11}
+      windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={

@@ -41,6 +41,7 @@ export default function ContactBirthdayChecklist({ newPeople, existingCount, isP
             onToggleAll={() => setSelection(newPeople, !areAllSelected)}
           />
         }
+        windowSize={5}
         contentContainerClassName="px-margin pb-2"
       />
       <Button

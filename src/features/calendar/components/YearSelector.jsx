@@ -43,9 +43,7 @@ export default function YearSelector({ year, hasNextDateOption = false, onSelect
         className="h-touch min-w-touch items-center justify-center"
         onPress={() => setIsSheetOpen(true)}
       >
-        <Typography variant="label" maxFontSizeMultiplier={1.6}>
-          {year ?? calendar.nextDate}
-        </Typography>
+        <Typography variant="label">{year ?? calendar.nextDate}</Typography>
       </Touchable>
       {renderArrow(options[selectedIndex + 1], "chevron-forward", calendar.nextYear)}
       {isSheetOpen && (

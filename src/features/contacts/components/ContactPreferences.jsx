@@ -18,7 +18,7 @@ export default function ContactPreferences() {
       <PreferenceRow
         icon="people-outline"
         label={strings.contacts.title}
-        value={matchedCount > 0 ? strings.contacts.matchedCount(matchedCount) : undefined}
+        value={matchedCount > 0 ? String(matchedCount) : undefined}
         onPress={() => navigation.navigate("ContactsMatching")}
       />
       <SwitchPreference

@@ -4,6 +4,15 @@ import { matchContact } from "./matchContact";
 import { mergeDuplicates } from "./mergeDuplicates";
 import { sortByName } from "./nameOrder";
 
+async function areContactsEqual(firstContacts, secondContacts) {
+  if (firstContacts.length !== secondContacts.length) {
+    return false;
+  }
+  const isEqual = (contact, index) =>
+    JSON.stringify(contact) === JSON.stringify(secondContacts[index]);
+  return (await mapInChunks(firstContacts, isEqual)).every(Boolean);
+}
+
 /**
  * Resolves to everything that follows from `deviceContacts` alone:
  * - `contacts`: each person once, sorted by name;
@@ -17,13 +26,9 @@ export async function buildAddressBook(
   { englishNamesEnabled },
   previousAddressBook,
 ) {
-  const serializedContacts = await mapInChunks(deviceContacts, JSON.stringify);
   const isUnchanged =
-    previousAddressBook?.serializedContacts.length === serializedContacts.length &&
-    previousAddressBook.englishNamesEnabled === englishNamesEnabled &&
-    previousAddressBook.serializedContacts.every(
-      (text, index) => text === serializedContacts[index],
-    );
+    previousAddressBook?.englishNamesEnabled === englishNamesEnabled &&
+    (await areContactsEqual(previousAddressBook.deviceContacts, deviceContacts));
   if (isUnchanged) {
     return previousAddressBook;
   }
@@ -41,7 +46,7 @@ export async function buildAddressBook(
     contacts,
     automaticLinks,
     candidateIdsByContactId,
-    serializedContacts,
+    deviceContacts,
     englishNamesEnabled,
   };
 }

@@ -1,3 +1,4 @@
+import { hashText } from "../../../shared/lib/hashText";
 import { memoizeByWord } from "../../../shared/lib/text/memoizeByWord";
 import { normalizeText } from "../../../shared/lib/text/normalizeText";
 
@@ -8,15 +9,6 @@ const SEPARATOR = ".";
 // codes have fewer, so those two country codes are removed first.
 const SIGNIFICANT_DIGIT_COUNT = 9;
 const COUNTRY_CODE_PATTERN = /^(\+|00)(30|357)?/;
-
-/** 32-bit FNV-1a, as at most seven characters. */
-function hashText(text) {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++) {
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  }
-  return (hash >>> 0).toString(36);
-}
 
 /** Returns the same key for every case, accent and word order of a name. */
 function getNameKey(displayName) {

@@ -16,6 +16,21 @@ function mergeContacts([contact, ...duplicates]) {
   };
 }
 
+/** Only these can be duplicates, which spares the rest a comparison of names. */
+async function listContactsWithSharedNumber(contacts) {
+  const contactByNumberKey = new Map();
+  const sharingContacts = new Set();
+  await mapInChunks(contacts, (contact) => {
+    for (const numberKey of contact.phoneNumbers.map(getNumberKey)) {
+      if (contactByNumberKey.has(numberKey)) {
+        sharingContacts.add(contactByNumberKey.get(numberKey)).add(contact);
+      }
+      contactByNumberKey.set(numberKey, contact);
+    }
+  });
+  return contacts.filter((contact) => sharingContacts.has(contact));
+}
+
 /**
  * Resolves to one contact for each person. Contacts with the same name and a number in common
  * become one, with each of their numbers once and the other ids in `duplicateIds`.
@@ -41,6 +56,6 @@ export async function mergeDuplicates(contacts) {
     }
   }
 
-  await mapInChunks(contacts, registerContact);
+  await mapInChunks(await listContactsWithSharedNumber(contacts), registerContact);
   return mapInChunks([...groupBy(contacts, findOriginal).values()], mergeContacts);
 }

@@ -4,13 +4,16 @@ import { normalizeText } from "../../../shared/lib/text/normalizeText";
 import { transliterateToLatin } from "../../../shared/lib/text/transliterate";
 import { mapInChunks } from "../../../shared/lib/chunks";
 
-const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
+const SYMBOL_PATTERN = /[^\p{L}\p{N}]/gu;
 
-const transliterateWord = memoizeByWord(transliterateToLatin);
+const getWordKey = memoizeByWord((word) =>
+  transliterateToLatin(normalizeText(word).replace(SYMBOL_PATTERN, "")),
+);
 
+/** Only the first word is transliterated: first names repeat and are cached, surnames seldom. */
 function getSortKey({ displayName }) {
-  const words = normalizeText(displayName).match(WORD_PATTERN) ?? [];
-  return words.map(transliterateWord).join(" ");
+  const firstWord = displayName.split(" ").find((word) => getWordKey(word) !== "") ?? "";
+  return `${getWordKey(firstWord)} ${normalizeText(displayName)}`;
 }
 
 function compareSortKeys(first, second) {

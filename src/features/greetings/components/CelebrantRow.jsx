@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import ListRow from "../../../shared/components/ListRow";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useCelebrantLabel } from "../hooks/useCelebrantLabel";
@@ -7,7 +9,7 @@ import { openGreetSheet } from "../stores/greetSheetStore";
 import CelebrantAvatar from "./CelebrantAvatar";
 import GreetingMark from "./GreetingMark";
 
-export default function CelebrantRow({ celebrant }) {
+function CelebrantRow({ celebrant }) {
   const { language } = useI18n();
   const { isDue, isGreeted } = useGreetingStatus(celebrant);
   const label = useCelebrantLabel(celebrant, isGreeted);
@@ -22,3 +24,6 @@ export default function CelebrantRow({ celebrant }) {
     />
   );
 }
+
+// A list renders again for each batch of rows that scrolls in.
+export default memo(CelebrantRow);

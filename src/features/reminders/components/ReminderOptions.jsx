@@ -2,7 +2,7 @@ import ChoicePreference from "../../../shared/components/preferences/ChoicePrefe
 import SwitchPreference from "../../../shared/components/preferences/SwitchPreference";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useSettings, useUpdateSettingsMutation } from "../../../shared/settings/settingsQueries";
-import { DAYS_AHEAD_VALUES } from "../lib/resolveReminderSettings";
+import { DAYS_AHEAD_VALUES } from "../../../shared/settings/validSettings";
 import ReminderTimePreference from "./ReminderTimePreference";
 
 /** The rows that set when the reminder fires and what it covers. */

@@ -1,8 +1,5 @@
 import { DEFAULT_SETTINGS } from "../../../shared/settings/defaultSettings";
-
-export const DAYS_AHEAD_VALUES = [0, 1, 2, 3];
-
-const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
+import { DAYS_AHEAD_VALUES, isValidSetting } from "../../../shared/settings/validSettings";
 
 /** Returns the reminder's settings with defaults for the missing ones. Throws on an invalid one. */
 export function resolveReminderSettings(settings) {
@@ -11,10 +8,10 @@ export function resolveReminderSettings(settings) {
   const reminderTime = getSetting("reminderTime");
   const daysAhead = getSetting("daysAhead");
 
-  if (reminderEnabled && !TIME_PATTERN.test(reminderTime)) {
+  if (reminderEnabled && !isValidSetting("reminderTime", reminderTime)) {
     throw new RangeError(`reminderTime must be HH:mm, received ${JSON.stringify(reminderTime)}`);
   }
-  if (reminderEnabled && !DAYS_AHEAD_VALUES.includes(daysAhead)) {
+  if (reminderEnabled && !isValidSetting("daysAhead", daysAhead)) {
     throw new RangeError(
       `daysAhead must be one of ${DAYS_AHEAD_VALUES.join(", ")}, received ${JSON.stringify(daysAhead)}`,
     );

@@ -46,6 +46,7 @@ export default function NameDetailScreen({ route }) {
             <LinkedContactsHeader linkCount={feastLinks.length} />
           </View>
         }
+        windowSize={5}
         contentContainerClassName="px-margin pb-2"
       />
       <LinkContactButton nameDayId={nameDayId} existingLinks={feastLinks} />

@@ -18,13 +18,7 @@ export default function CrashLogEntry({ entry }) {
         {formatErrorTitle(entry)}
       </Typography>
       {entry.stackFrames.map((frame, frameIndex) => (
-        <Typography
-          key={frameIndex}
-          variant="caption"
-          weight="regular"
-          color="textSecondary"
-          numberOfLines={1}
-        >
+        <Typography key={frameIndex} variant="caption" weight="regular" color="textSecondary">
           {frame}
         </Typography>
       ))}

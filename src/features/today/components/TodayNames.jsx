@@ -25,23 +25,26 @@ export default function TodayNames({ day }) {
   return (
     <View>
       {names.length === 0 && (
-        <Typography variant="title" className="pb-1 pt-2">
+        <Typography variant="title" className="pt-2">
           {saints[0]}
         </Typography>
       )}
-      <View className="flex-row flex-wrap items-center gap-x-2">
-        {names.map((name, nameIndex) => (
-          <Touchable
-            key={name.label}
-            aria-label={name.label}
-            onPress={() => openNameDetail(name)}
-            className="max-w-full py-1"
-          >
-            <Typography variant="display">
-              {nameIndex < names.length - 1 ? `${name.label},` : name.label}
-            </Typography>
-          </Touchable>
-        ))}
+      <View className="flex-row items-end gap-2">
+        <View className="shrink flex-row flex-wrap gap-x-2 py-1">
+          {names.map((name, nameIndex) => (
+            <Touchable
+              key={name.label}
+              aria-label={name.label}
+              onPress={() => openNameDetail(name)}
+              hitSlop={4}
+              className="max-w-full"
+            >
+              <Typography variant="display">
+                {nameIndex < names.length - 1 ? `${name.label},` : name.label}
+              </Typography>
+            </Touchable>
+          ))}
+        </View>
         {otherNames.length > 0 && (
           <Chip
             tone="outline"

@@ -35,6 +35,7 @@ export default function TodayScreen() {
         }
         ListEmptyComponent={isLoading ? <SkeletonRows rowCount={2} /> : null}
         ListFooterComponent={<TodayFooter yesterday={yesterday} nextDays={nextDays} />}
+        windowSize={5}
         contentContainerClassName="px-margin pb-4"
       />
     </TabScreen>

@@ -11,10 +11,10 @@ export default function SwitchPreference({ isEnabled, onChange, ...rowProps }) {
       onPress={() => onChange(!isEnabled)}
       trailing={
         <View
-          className={`w-12 rounded-full p-[3px] ${isEnabled ? "items-end bg-accent" : "items-start bg-border"}`}
+          className={`h-7 w-12 justify-center rounded-full ${isEnabled ? "items-end bg-accent px-[3px]" : "items-start bg-border px-1.5"}`}
         >
           <View
-            className={`h-[22px] w-[22px] rounded-full ${isEnabled ? "bg-onAccent" : "bg-textSecondary"}`}
+            className={`rounded-full ${isEnabled ? "h-[22px] w-[22px] bg-onAccent" : "h-4 w-4 bg-textSecondary"}`}
           />
         </View>
       }

@@ -102,7 +102,6 @@ export default {
     message: "Δοκίμασε το βαφτιστικό όνομα, με ελληνικά ή λατινικά γράμματα.",
   },
 
-  matchedCount: (count) => `${count} με γιορτή`,
   englishNames: "Αγγλικά ονόματα",
   englishNamesDescription: "Ο John γιορτάζει με τον Γιάννη, η Helen με την Ελένη",
 };

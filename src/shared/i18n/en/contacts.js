@@ -94,7 +94,6 @@ export default {
     message: "Try the full baptismal name, in Greek or Latin letters.",
   },
 
-  matchedCount: (count) => `${count} matched`,
   englishNames: "English names",
   englishNamesDescription: "John celebrates with Giannis, Helen with Eleni",
 };
