@@ -19,6 +19,9 @@ const CONTACT_FIELDS = [
   ContactField.THUMBNAIL,
 ];
 
+// A ranged query binds one SQL variable for each contact, and older SQLite allows 999.
+const MAX_RANGE_SIZE = 500;
+
 function joinNames(...names) {
   return names.filter(Boolean).join(" ");
 }
@@ -42,22 +45,28 @@ function createContact({ id, fullName, givenName, middleName, familyName, phones
  * isolates that contact, and keeps all the others.
  */
 async function listAndroidDates(range) {
+  if (range?.limit > MAX_RANGE_SIZE) {
+    return listDatesInHalves(range);
+  }
   try {
     return await Contact.getAllDetails([ContactField.DATES], range);
   } catch (error) {
     if (!error.message.includes("Invalid date format")) {
       throw error;
     }
-    const { offset, limit } = range ?? { offset: 0, limit: await Contact.getCount() };
-    if (limit <= 1) {
-      return [];
-    }
-    const halfLimit = Math.ceil(limit / 2);
-    return [
-      ...(await listAndroidDates({ offset, limit: halfLimit })),
-      ...(await listAndroidDates({ offset: offset + halfLimit, limit: limit - halfLimit })),
-    ];
+    return listDatesInHalves(range ?? { offset: 0, limit: await Contact.getCount() });
   }
+}
+
+async function listDatesInHalves({ offset, limit }) {
+  if (limit <= 1) {
+    return [];
+  }
+  const halfLimit = Math.ceil(limit / 2);
+  return [
+    ...(await listAndroidDates({ offset, limit: halfLimit })),
+    ...(await listAndroidDates({ offset: offset + halfLimit, limit: limit - halfLimit })),
+  ];
 }
 
 /** Android has no birthday field: a birthday is a date with that label. */

@@ -28,13 +28,16 @@ export async function typeText(label, text) {
   await advanceTime();
 }
 
-/** Sends the app to the background and brings it back. */
-export async function returnToApp() {
+export function changeAppState(appState) {
   const listeners = AppState.addEventListener.mock.calls
     .filter(([eventName]) => eventName === "change")
     .map(([, listener]) => listener);
-  for (const appState of ["background", "active"]) {
-    act(() => listeners.forEach((listener) => listener(appState)));
-  }
+  act(() => listeners.forEach((listener) => listener(appState)));
+}
+
+/** Sends the app to the background and brings it back. */
+export async function returnToApp() {
+  changeAppState("background");
+  changeAppState("active");
   await advanceTime();
 }

@@ -57,3 +57,25 @@ test("follows a change of time zone", async () => {
   await returnToApp();
   expect(screen.getByRole("heading", { name: "7 January" })).toBeOnTheScreen();
 });
+
+test("opens Name Detail from a headline name", async () => {
+  await renderApp({ date: "2027-01-17" });
+  await pressButton("Antonia");
+  expect(screen.getByRole("button", { name: "Link contact" })).toBeOnTheScreen();
+});
+
+test("reveals the day's other names", async () => {
+  await renderApp({ date: "2027-01-17" });
+  await pressButton(/more names/);
+  expect(screen.getByRole("button", { name: "Tonia" })).toBeOnTheScreen();
+});
+
+test("leads with the feast on a day without names", async () => {
+  await renderApp({ date: "2027-01-04" });
+  expect(screen.getByText("Synaxis of the Seventy Apostles")).toBeOnTheScreen();
+});
+
+test("says on a quiet day when the next celebration is", async () => {
+  await renderApp({ date: "2027-01-17", contacts: createContacts(["8anasis"]) });
+  expect(screen.getByText(/Someone you know celebrates tomorrow/)).toBeOnTheScreen();
+});

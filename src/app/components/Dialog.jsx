@@ -21,6 +21,7 @@ export default function Dialog({ title, message, confirmLabel, cancelLabel, onCo
       <View
         role="alertdialog"
         aria-modal
+        onAccessibilityEscape={hideDialog}
         className="shrink rounded-sheet border border-border bg-background"
       >
         <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-5">

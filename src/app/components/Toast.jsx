@@ -1,4 +1,5 @@
-import { useEffect } from "react";
+import { focusManager } from "@tanstack/react-query";
+import { useEffect, useSyncExternalStore } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -19,15 +20,17 @@ export default function Toast() {
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const keyboardHeight = useKeyboardHeight();
+  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 
+  // A greeting opens another app, so the timeout starts again when the user returns.
   useEffect(() => {
-    if (!toast) {
+    if (!toast || !isAppActive) {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, toast.action ? TIMEOUT_WITH_ACTION_MS : TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isAppActive]);
 
   if (!toast) {
     return null;
@@ -38,7 +41,7 @@ export default function Toast() {
     toast.action.onPress();
   }
 
-  const bottom = Math.max(insets.bottom, keyboardHeight) + BOTTOM_MARGIN;
+  const bottom = insets.bottom + keyboardHeight + BOTTOM_MARGIN;
   return (
     <View className="absolute inset-x-margin" style={{ bottom }}>
       <Animated.View entering={FadeInDown.duration(180)}>

@@ -8,6 +8,10 @@ export function useRefetchOnForeground() {
     const subscription = AppState.addEventListener("change", (appState) =>
       focusManager.setFocused(appState === "active"),
     );
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // Android can recreate the activity in the same JavaScript runtime.
+      focusManager.setFocused(undefined);
+    };
   }, []);
 }

@@ -1,8 +1,11 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import Icon from "../../shared/components/Icon";
 import Touchable from "../../shared/components/Touchable";
 import Typography from "../../shared/components/Typography";
+
+// VoiceOver announces tabs only inside a container with this trait.
+const ROLE_PROPS = Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" };
 
 export default function TabBar({ state, descriptors, navigation, insets }) {
   function openTab(route) {
@@ -13,7 +16,7 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
 
   return (
     <View
-      role="tablist"
+      {...ROLE_PROPS}
       className="flex-row border-t border-surface bg-background"
       style={{ paddingBottom: insets.bottom }}
     >

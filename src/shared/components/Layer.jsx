@@ -6,7 +6,7 @@ import { useOverlayStore } from "../stores/overlayStore";
  * Hides its content from screen readers and touches unless it is the topmost layer.
  * @prop {string} [overlayId] From `useOverlay`. The screens' own layer has none.
  */
-export default function Layer({ overlayId, className = "", children }) {
+export default function Layer({ overlayId, className = "", ...viewProps }) {
   const isTopmost = useOverlayStore(({ overlays }) => overlays.at(-1)?.id === overlayId);
   return (
     <View
@@ -14,8 +14,7 @@ export default function Layer({ overlayId, className = "", children }) {
       // A flattened view would re-parent its native children each time `isTopmost` changes.
       collapsable={false}
       className={`${isTopmost ? "pointer-events-auto" : "pointer-events-none"} ${className}`}
-    >
-      {children}
-    </View>
+      {...viewProps}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import SegmentedControl from "@react-native-segmented-control/segmented-control";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { useIsLargeText } from "../hooks/useIsLargeText";
 import { useI18n } from "../providers/I18nProvider";
@@ -8,6 +8,9 @@ import typography from "../styles/typography.json";
 import RadioRow from "./RadioRow";
 
 const CONTROL_STYLE = { height: 48, borderRadius: 16 };
+// The native iOS control looks a font up by its PostScript name.
+const FONT_FAMILY =
+  Platform.OS === "ios" ? "Commissioner-SemiBold" : typography.fontFamilies.semibold;
 const SLIDER_STYLE = { borderRadius: 14 };
 
 /**
@@ -36,7 +39,7 @@ export default function SegmentedChoice({ options, selectedValue, onSelect }) {
 
   const labels = options.map(({ label }) => label);
   const font = {
-    fontFamily: typography.fontFamilies.semibold,
+    fontFamily: FONT_FAMILY,
     fontSize: typography.textSizes.label.fontSize,
     fontWeight: "normal",
   };

@@ -49,9 +49,11 @@ export default function MonthPickerSheet({ monthStart, onSelect, onClose }) {
       <View className="flex-row items-center">
         {renderYearButton(-10, "play-back-outline", strings.agenda.previousDecade)}
         {renderYearButton(-1, "chevron-back", strings.calendar.previousYear)}
-        <Typography aria-live="polite" variant="heading" className="flex-1 text-center">
-          {year}
-        </Typography>
+        <View aria-live="polite" className="flex-1">
+          <Typography variant="heading" className="text-center">
+            {year}
+          </Typography>
+        </View>
         {renderYearButton(1, "chevron-forward", strings.calendar.nextYear)}
         {renderYearButton(10, "play-forward-outline", strings.agenda.nextDecade)}
       </View>

@@ -36,8 +36,8 @@ export default function GreetingComposer({
 
   return (
     <>
-      <Card tone={getCelebrantTone(celebrant)}>
-        <Typography selectable aria-live="polite" weight="medium">
+      <Card aria-live="polite" tone={getCelebrantTone(celebrant)}>
+        <Typography selectable weight="medium">
           {greeting}
         </Typography>
       </Card>

@@ -29,7 +29,6 @@ export default function TemplateField({ value, onChangeText, ...fieldProps }) {
       <TextField
         ref={inputRef}
         multiline
-        rows={4}
         textAlignVertical="top"
         label={labels.text}
         value={value}

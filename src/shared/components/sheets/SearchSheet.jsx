@@ -3,6 +3,8 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useOverlay } from "../../hooks/useOverlay";
+import { useI18n } from "../../providers/I18nProvider";
+import IconButton from "../IconButton";
 import Layer from "../Layer";
 import SearchField from "../SearchField";
 import Typography from "../Typography";
@@ -23,6 +25,7 @@ export default function SearchSheet({
   ...listProps
 }) {
   const insets = useSafeAreaInsets();
+  const { strings } = useI18n();
   const overlayId = useOverlay(onClose);
   return (
     <SheetModal
@@ -31,11 +34,19 @@ export default function SearchSheet({
       keyboardBehavior="extend"
       onClose={onClose}
     >
-      <Layer overlayId={overlayId} className="flex-1">
-        <View className="gap-3 px-margin pb-2 pt-1">
-          <Typography role="heading" variant="heading">
-            {title}
-          </Typography>
+      <Layer overlayId={overlayId} onAccessibilityEscape={onClose} className="flex-1">
+        <View className="px-margin pb-2">
+          <View className="-mr-3 flex-row items-center">
+            <Typography role="heading" variant="heading" className="flex-1">
+              {title}
+            </Typography>
+            <IconButton
+              icon="close"
+              color="textSecondary"
+              label={strings.common.cancel}
+              onPress={onClose}
+            />
+          </View>
           <SearchField
             InputComponent={BottomSheetTextInput}
             label={searchLabel}

@@ -19,7 +19,11 @@ export default function Sheet({ title, onClose, children, ...modalProps }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
-        <Layer overlayId={overlayId} className="px-margin pb-5 pt-1">
+        <Layer
+          overlayId={overlayId}
+          onAccessibilityEscape={onClose}
+          className="px-margin pb-5 pt-1"
+        >
           {title && (
             <Typography role="heading" variant="heading" className="pb-2">
               {title}

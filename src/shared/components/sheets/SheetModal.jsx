@@ -1,5 +1,5 @@
 import { BottomSheetModal } from "@gorhom/bottom-sheet";
-import { useEffect, useRef } from "react";
+import { useLayoutEffect, useRef } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import SheetBackdrop from "./SheetBackdrop";
@@ -7,14 +7,17 @@ import SheetBackground from "./SheetBackground";
 import SheetHandle from "./SheetHandle";
 
 const TOP_MARGIN = 24;
+const CLOSED_INDEX = -1;
 
 /** The base of `Sheet` and `SearchSheet`. It opens when mounted and closes when unmounted. */
 export default function SheetModal({ onClose, ...modalProps }) {
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
 
-  useEffect(() => {
-    modalRef.current.present();
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    modal.present();
+    return () => modal.dismiss();
   }, []);
 
   function handleDismiss() {
@@ -33,10 +36,11 @@ export default function SheetModal({ onClose, ...modalProps }) {
       accessibilityRole={null}
       topInset={insets.top + TOP_MARGIN}
       stackBehavior="push"
-      keyboardBlurBehavior="restore"
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      // A change of height interrupts the closing animation, and `onDismiss` is then never called.
+      onAnimate={(_fromIndex, toIndex) => toIndex === CLOSED_INDEX && handleDismiss()}
       onDismiss={handleDismiss}
       {...modalProps}
     />

@@ -13,6 +13,7 @@ export default {
   close: "Κλείσιμο",
   closeSheetHint: "Επιστρέφει στην οθόνη",
   delete: "Διαγραφή",
+  enterKeys: { next: "Επόμενο", done: "Τέλος" },
   loading: "Φόρτωση",
   notNow: "Όχι τώρα",
   outOf: "από",

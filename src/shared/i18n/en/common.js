@@ -13,6 +13,7 @@ export default {
   close: "Close",
   closeSheetHint: "Returns to the screen",
   delete: "Delete",
+  enterKeys: { next: "Next", done: "Done" },
   loading: "Loading",
   notNow: "Not now",
   outOf: "of",
