@@ -44,7 +44,7 @@ const directoryZones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(["android/", "ios/", "build/", "dist/", "**/.expo/"]),
+  globalIgnores(["android/", "ios/", "build/", "**/dist/", "**/.expo/"]),
   expoConfig,
   {
     rules: {

@@ -7,10 +7,10 @@ const { startPreviewServer } = require("./previewServer");
 const LOAD_TIMEOUT_MS = 400_000;
 const DEFAULT_PARAMETERS = { date: "2027-01-17", timeZone: "Europe/Athens", language: "en" };
 
-/** Starts the preview and Chromium, for the browser tests and the screenshots. */
-async function launchPreviewBrowser() {
+/** Starts the preview and Chromium, for the browser tests, screenshots and screen timings. */
+async function launchPreviewBrowser(serverCommand) {
   const browser = await chromium.launch({ executablePath: findChromium() });
-  const server = await startPreviewServer();
+  const server = await startPreviewServer(serverCommand);
 
   /** Opens the app with empty browser storage. `consoleProblems` collects warnings and errors. */
   async function openApp(parameters, contextOptions) {

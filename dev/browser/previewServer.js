@@ -14,14 +14,14 @@ function isReachable(url) {
 }
 
 /** Starts the preview, unless `PREVIEW_URL` names one that is already running. */
-async function startPreviewServer() {
+async function startPreviewServer(expoCommand = ["start", "dev", "--web"]) {
   if (process.env.PREVIEW_URL) {
     return { url: process.env.PREVIEW_URL, stop: () => {} };
   }
 
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
-  const expoProcess = spawnExpo(["start", "dev", "--web", "--port", String(port)], {
+  const expoProcess = spawnExpo([...expoCommand, "--port", String(port)], {
     stdio: "ignore",
   });
   const deadline = Date.now() + START_TIMEOUT_MS;

@@ -152,3 +152,10 @@ describe("states", () => {
     expect(screen.getByText("Your change wasn’t saved. Try again.")).toBeOnTheScreen();
   });
 });
+
+test("assigns only one contact on a double tap", async () => {
+  await renderScreen({ contacts: createContacts(["Τάκης Α", "Τάκης Β"]) });
+  await pressButton("Τάκης Α: Dimitris");
+  await pressButton("Τάκης Β: Dimitris");
+  expect(getRow("Τάκης Β, What is it short for?")).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import { isActiveLink } from "../../src/features/contacts/lib/contactLinks";
 import { listNameDays } from "../../src/features/calendar/lib/nameDays";
 import {
   createAutomaticLink,
@@ -49,7 +50,7 @@ function createLargeContacts(count) {
 
 describe("format version 1", () => {
   test("gives the chosen feasts, without the ignored contact", async () => {
-    expect(await readContactLinks(createServices())).toEqual([
+    expect((await readContactLinks(createServices())).filter(isActiveLink)).toEqual([
       {
         contactId: "7",
         displayName: "Μαμά",

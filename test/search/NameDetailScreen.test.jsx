@@ -43,6 +43,14 @@ test("lists a contact after it is linked", async () => {
   expect(screen.getByRole("button", { name: "Μαμά, Your choice" })).toBeOnTheScreen();
 });
 
+test("undoes a link", async () => {
+  await renderNameDetail("Μαρία", { contacts: createContacts(["Helen"]) });
+  await pressButton("Link contact");
+  await pressButton(/^Helen/);
+  await pressButton("Undo");
+  expect(screen.queryByText("Helen")).toBeNull();
+});
+
 test("keeps the main feast when a contact is linked to an extra one again", async () => {
   const services = await renderNameDetail("Μαρία", { contacts: createContacts(["Maria Gym"]) });
   await pressButton(/^Maria Gym/);

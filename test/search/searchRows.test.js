@@ -66,3 +66,27 @@ test("pages through more people than one chunk of the index holds", () => {
   );
   expect(listResults("Zzyzx", { contactLinks, pageCountByType: { people: 9 } })).toHaveLength(500);
 });
+
+test.each([
+  ["του Αγίου Δημητρίου", "2027-10-26"],
+  ["Αγίας Μαρίνας", "2027-07-17"],
+  ["agiou nikolaou", "2027-12-06"],
+])("finds a feast that is named in the genitive: %s", (query, expectedDate) => {
+  expect(listResults(query)[0].date).toBe(expectedDate);
+});
+
+test("finds a holiday by its everyday name", () => {
+  expect(listResults("Δεκαπενταύγουστος")[0].date).toBe("2027-08-15");
+});
+
+test("finds a title without its apostrophe", () => {
+  expect(listResults("mothers day")[0].date).toBe("2027-05-09");
+});
+
+test.each(["15/8", "15.08", "15 Αυγούστου", "15 aug"])("lists the typed date %s", (query) => {
+  expect(new Set(listResults(query).map(({ date }) => date))).toEqual(new Set(["2027-08-15"]));
+});
+
+test.each(["31/2", "8/13"])("finds nothing for the impossible date %s", (query) => {
+  expect(listResults(query)).toEqual([]);
+});

@@ -17,7 +17,7 @@ export default function Dialog({ title, message, confirmLabel, cancelLabel, onCo
   }
 
   return (
-    <View className="absolute inset-0 justify-center bg-black/50 px-7 py-16">
+    <View className="absolute inset-0 justify-center bg-black/50 px-7 py-12">
       <View
         role="alertdialog"
         aria-modal
@@ -28,16 +28,16 @@ export default function Dialog({ title, message, confirmLabel, cancelLabel, onCo
           <Typography role="heading" variant="heading">
             {title}
           </Typography>
-          <Typography color="textSecondary" className="pb-2">
-            {message}
-          </Typography>
+          <Typography color="textSecondary">{message}</Typography>
+        </ScrollView>
+        <View className="gap-2 px-5 pb-5">
           <Button label={confirmLabel} onPress={confirmDialog} />
           <Button
             label={cancelLabel ?? strings.common.cancel}
             tone="neutral"
             onPress={hideDialog}
           />
-        </ScrollView>
+        </View>
       </View>
     </View>
   );

@@ -8,7 +8,6 @@ import utc from "dayjs/plugin/utc";
 dayjs.extend(utc);
 
 export const SUNDAY = 0;
-export const MONDAY = 1;
 export const SATURDAY = 6;
 
 const COMMON_YEAR_MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
@@ -45,7 +44,7 @@ export function getWeekday(date) {
   return createDayjs(date).day();
 }
 
-export function isLeapYear(year) {
+function isLeapYear(year) {
   return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
 }
 

@@ -24,6 +24,16 @@ it("keeps the dark theme after a reload", async (context) => {
   );
 });
 
+it("accepts touches again after a sheet is closed by its backdrop", async (context) => {
+  const page = await openApp(context);
+  await pressButton(page, "Antonis Karras");
+  await page.getByRole("button", { name: "SMS" }).hover();
+  await page.waitForTimeout(500);
+  await page.mouse.click(195, 40);
+  await pressButton(page, "Θεία Τόνια");
+  await assertVisible(page.getByText("Happy name day, Tonia!"));
+});
+
 it("shows the app at phone width on a wide window", async (context) => {
   const page = await openApp(context, {}, { viewport: { width: 1280, height: 900 } });
   assert.equal((await page.getByRole("tablist").boundingBox()).width, 390);

@@ -49,7 +49,8 @@ function mergeOccasions(birthdayCelebrants, nameDayCelebrants) {
 }
 
 /** Returns `listCelebrants(date, nameDays)`, which orders favourites first, then birthdays. */
-export function createCelebrantLookup(contactLinks, birthdays) {
+export function createCelebrantLookup(contactLinks, allBirthdays) {
+  const birthdays = allBirthdays.filter((birthday) => !birthday.ignored);
   const linksByNameDayId = groupLinksByNameDayId(contactLinks);
   const birthdaysByNameDayId = groupBy(birthdays, (birthday) => birthday.nameDayId);
   const listBirthdaysOnDate = createBirthdayLookup(birthdays);

@@ -8,9 +8,10 @@ import { useStoredBirthdaysQuery } from "../queries/birthdayQueries";
 
 /**
  * The rows of the Greet sheet's menu for a person with a stored birthday.
+ * @prop {boolean} hasFavoriteRow False when the choice belongs to a linked contact.
  * @prop {Function} onClose Closes the sheet.
  */
-export default function BirthdayMenuRows({ birthdayId, onClose }) {
+export default function BirthdayMenuRows({ birthdayId, hasFavoriteRow, onClose }) {
   const navigation = useNavigation();
   const { strings } = useI18n();
   const birthday = useStoredBirthdaysQuery().data?.find(({ id }) => id === birthdayId);
@@ -26,12 +27,14 @@ export default function BirthdayMenuRows({ birthdayId, onClose }) {
   }
   return (
     <>
-      <SwitchPreference
-        icon="star-outline"
-        label={strings.greetings.favorite}
-        isEnabled={birthday.isFavorite}
-        onChange={(isFavorite) => updateBirthday({ id: birthdayId, changes: { isFavorite } })}
-      />
+      {hasFavoriteRow && (
+        <SwitchPreference
+          icon="star-outline"
+          label={strings.greetings.favorite}
+          isEnabled={birthday.isFavorite}
+          onChange={(isFavorite) => updateBirthday({ id: birthdayId, changes: { isFavorite } })}
+        />
+      )}
       <PreferenceRow icon="create-outline" label={strings.birthdays.edit} onPress={openForm} />
     </>
   );

@@ -38,7 +38,7 @@ export default function DayMonthFields({ form, dayInputRef }) {
         className={isLargeText ? "" : "flex-[3]"}
         label={strings.birthdays.form.month}
         placeholder={strings.birthdays.form.choose}
-        value={values.month && strings.dates.genitiveMonths[values.month - 1]}
+        value={values.month && strings.dates.months[values.month - 1]}
         errorMessage={getErrorMessage("month")}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -4,6 +4,8 @@ import { useMemo } from "react";
 import { useLocalDay } from "../../../shared/providers/LocalDayProvider";
 import { useServices } from "../../../shared/providers/ServicesProvider";
 import { useAddressBook } from "../../contacts/hooks/useAddressBook";
+import { useAllContactLinks } from "../../contacts/hooks/useAllContactLinks";
+import { findContact } from "../../contacts/lib/resolveContact";
 import { contactKeys } from "../../contacts/queries/contactKeys";
 import { compareContactBirthdays } from "../lib/contactBirthdays";
 import { useStoredBirthdaysQuery } from "../queries/birthdayQueries";
@@ -13,9 +15,10 @@ export function useContactBirthdays() {
   const services = useServices();
   const { currentDate } = useLocalDay();
   const contacts = useAddressBook().addressBook?.contacts;
+  const { links } = useAllContactLinks();
   const { data: storedBirthdays } = useStoredBirthdaysQuery();
   const {
-    data: contactBirthdays,
+    data: allContactBirthdays,
     isError,
     isLoading,
   } = useQuery({
@@ -25,12 +28,15 @@ export function useContactBirthdays() {
     enabled: contacts !== undefined,
     gcTime: 0,
   });
-  const comparison = useMemo(
-    () =>
-      contacts &&
-      contactBirthdays &&
-      compareContactBirthdays({ contacts, contactBirthdays, storedBirthdays, currentDate }),
-    [contacts, contactBirthdays, storedBirthdays, currentDate],
-  );
+  const comparison = useMemo(() => {
+    if (!contacts || !allContactBirthdays) {
+      return undefined;
+    }
+    const ignoredIds = new Set(links.filter((link) => link.ignored).map((link) => link.contactId));
+    const contactBirthdays = allContactBirthdays.filter(
+      ({ contactId }) => !ignoredIds.has(findContact(contactId, contacts)?.id),
+    );
+    return compareContactBirthdays({ contacts, contactBirthdays, storedBirthdays, currentDate });
+  }, [contacts, allContactBirthdays, links, storedBirthdays, currentDate]);
   return { comparison, isLoading, isError: isError && contacts !== undefined };
 }

@@ -12,6 +12,9 @@ const MAX_SUGGESTION_COUNT = 5;
 const MIN_ENGLISH_PREFIX_LENGTH = 3;
 const MIN_LENGTH_FOR_ONE_EDIT = 3;
 const MIN_LENGTH_FOR_TWO_EDITS = 6;
+// People name a feast in the genitive («του Αγίου Δημητρίου»), and titles are in the nominative.
+const GENITIVE_ARTICLES = ["του", "τησ", "των"];
+const GENITIVE_ENDING_PATTERN = /(...)(?:ου|ασ|ησ|ων|ou)$/;
 
 let spellingIndex = null;
 let feastIndex = null;
@@ -106,10 +109,13 @@ function getFeastText({ saint, saintEn }) {
 
 /** Returns one NameDay for each feast whose Greek or English title has every word of `query`. */
 export function searchFeasts(query) {
-  if (listQueryWords(query).length === 0) {
+  const stems = listQueryWords(query)
+    .filter((word) => !GENITIVE_ARTICLES.includes(word))
+    .map((word) => word.replace(GENITIVE_ENDING_PATTERN, "$1"));
+  if (stems.length === 0) {
     return [];
   }
-  return getFeastIndex().findItems(query, MAX_RESULT_COUNT);
+  return getFeastIndex().findItems(stems.join(" "), MAX_RESULT_COUNT);
 }
 
 /** A main name may be two edits away, or differ in its first sound. Any other name is one away. */

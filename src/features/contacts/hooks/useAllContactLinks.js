@@ -1,7 +1,7 @@
 import { hasAccess } from "../../../shared/lib/permissions";
 import { mergeContactLinks } from "../lib/contactLinks";
 import { bindRecords } from "../lib/linkRecords";
-import { memoizeLast } from "../lib/memoizeLast";
+import { memoizeLast } from "../../../shared/lib/memoizeLast";
 import { useCachedLinksQuery } from "../queries/contactQueries";
 import { useLinkRecordsQuery } from "../queries/linkQueries";
 import { useContactsPermissionQuery } from "../queries/permissionQueries";

@@ -1,5 +1,5 @@
 import { isActiveLink } from "../lib/contactLinks";
-import { memoizeLast } from "../lib/memoizeLast";
+import { memoizeLast } from "../../../shared/lib/memoizeLast";
 import { useAllContactLinks } from "./useAllContactLinks";
 
 const listActiveLinks = memoizeLast((links) => links.filter(isActiveLink));

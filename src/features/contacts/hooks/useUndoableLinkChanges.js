@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { useCallback, useRef } from "react";
 
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useLocalDay } from "../../../shared/providers/LocalDayProvider";
@@ -8,11 +8,13 @@ import { describeNameDays } from "../lib/linkLabels";
 import { MAX_LINK_COUNT } from "../lib/linkStorage";
 import { useUpdateContactLinksMutation } from "../queries/linkQueries";
 
-/** Returns the one-tap changes of Contacts Matching. Each confirms with a toast that offers undo. */
+const DOUBLE_TAP_MS = 600;
+
+/** Returns the one-tap changes of links. Each confirms with a toast that offers undo. */
 export function useUndoableLinkChanges() {
   const { language, strings } = useI18n();
   const { currentDate } = useLocalDay();
-  const { haptics } = useServices();
+  const { clock, haptics } = useServices();
   const { mutate: updateLinks } = useUpdateContactLinksMutation();
 
   const saveWithUndo = useCallback(
@@ -36,15 +38,23 @@ export function useUndoableLinkChanges() {
     [haptics, strings, updateLinks],
   );
 
+  const lastChoiceTimeRef = useRef(-Infinity);
   const chooseCandidate = useCallback(
-    (contact, nameDay) =>
+    (contact, nameDay) => {
+      // The next row moves under the finger, so a double tap would assign two people.
+      const choiceTime = clock.getNow().getTime();
+      if (Math.abs(choiceTime - lastChoiceTimeRef.current) < DOUBLE_TAP_MS) {
+        return;
+      }
+      lastChoiceTimeRef.current = choiceTime;
       saveWithUndo({
         contacts: [contact],
         changes: { nameDayId: nameDay.id },
         undoChanges: { nameDayId: null },
         message: `${contact.displayName}: ${describeNameDays([nameDay], currentDate, language)}`,
-      }),
-    [currentDate, language, saveWithUndo],
+      });
+    },
+    [clock, currentDate, language, saveWithUndo],
   );
 
   function setIgnored(contacts, ignored) {
@@ -57,5 +67,5 @@ export function useUndoableLinkChanges() {
     });
   }
 
-  return { chooseCandidate, setIgnored };
+  return { chooseCandidate, saveWithUndo, setIgnored };
 }

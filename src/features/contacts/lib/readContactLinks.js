@@ -1,10 +1,10 @@
 import { hasAccess } from "../../../shared/lib/permissions";
-import { isActiveLink, mergeContactLinks } from "./contactLinks";
+import { mergeContactLinks } from "./contactLinks";
 import { storedContactLinks } from "./linkStorage";
 import { readCachedLinks } from "./matchCache";
 
 /**
- * Resolves to the `contactLinks` of `useContactLinks`, from storage alone.
+ * Resolves to the `links` of `useAllContactLinks`, from storage alone.
  * Rejects when the permission or the user's choices cannot be read.
  */
 export async function readContactLinks({ contacts, storage }) {
@@ -15,5 +15,5 @@ export async function readContactLinks({ contacts, storage }) {
     readCachedLinks(storage),
     storedContactLinks.read(storage),
   ]);
-  return mergeContactLinks(cachedLinks ?? [], records).filter(isActiveLink);
+  return mergeContactLinks(cachedLinks ?? [], records);
 }

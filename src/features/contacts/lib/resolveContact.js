@@ -5,7 +5,7 @@ import {
   listNumberHashes,
   parseContactFingerprint,
 } from "./contactFingerprint";
-import { memoizeLast } from "./memoizeLast";
+import { memoizeLast } from "../../../shared/lib/memoizeLast";
 
 const indexById = memoizeLast((contacts) => {
   const contactById = new Map();

@@ -6,7 +6,7 @@ import { useContact } from "../../contacts/hooks/useContact";
 import { useUpdateContactLinksMutation } from "../../contacts/queries/linkQueries";
 
 /** The rows of the Greet sheet's menu for the contact of `link`. */
-export default function ContactMenuRows({ link, hasFavoriteRow, onChangeFeast, onClose }) {
+export default function ContactMenuRows({ link, hasFeastRow, onChangeFeast, onClose }) {
   const { common, greetings } = useI18n().strings;
   const { contactId, displayName } = link;
   const contact = useContact(contactId) ?? { id: contactId, displayName };
@@ -21,15 +21,19 @@ export default function ContactMenuRows({ link, hasFavoriteRow, onChangeFeast, o
 
   return (
     <>
-      {hasFavoriteRow && (
-        <SwitchPreference
-          icon="star-outline"
-          label={greetings.favorite}
-          isEnabled={link.isFavorite === true}
-          onChange={(isFavorite) => saveChanges({ isFavorite })}
+      <SwitchPreference
+        icon="star-outline"
+        label={greetings.favorite}
+        isEnabled={link.isFavorite === true}
+        onChange={(isFavorite) => saveChanges({ isFavorite })}
+      />
+      {hasFeastRow && (
+        <PreferenceRow
+          icon="calendar-outline"
+          label={greetings.anotherDay}
+          onPress={onChangeFeast}
         />
       )}
-      <PreferenceRow icon="calendar-outline" label={greetings.anotherDay} onPress={onChangeFeast} />
       <PreferenceRow
         icon="eye-off-outline"
         label={greetings.ignore}

@@ -22,11 +22,13 @@ export default function GreetSheetMenu({ celebrant, BirthdayMenuRows, onChangeFe
           onChange={setGreeted}
         />
       )}
-      {birthdayId && <BirthdayMenuRows birthdayId={birthdayId} onClose={onClose} />}
-      {link && celebrant.nameDay && (
+      {birthdayId && (
+        <BirthdayMenuRows birthdayId={birthdayId} hasFavoriteRow={!link} onClose={onClose} />
+      )}
+      {link && (
         <ContactMenuRows
           link={link}
-          hasFavoriteRow={!birthdayId}
+          hasFeastRow={celebrant.nameDay !== null}
           onChangeFeast={onChangeFeast}
           onClose={onClose}
         />

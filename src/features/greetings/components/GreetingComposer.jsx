@@ -5,6 +5,7 @@ import Card from "../../../shared/components/Card";
 import Divider from "../../../shared/components/Divider";
 import RadioRow from "../../../shared/components/RadioRow";
 import Typography from "../../../shared/components/Typography";
+import { useIsLargeText } from "../../../shared/hooks/useIsLargeText";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useSettings } from "../../../shared/settings/settingsQueries";
 import { useContact } from "../../contacts/hooks/useContact";
@@ -23,6 +24,7 @@ export default function GreetingComposer({
   onDone,
 }) {
   const { language, strings } = useI18n();
+  const isLargeText = useIsLargeText();
   const contact = useContact(celebrant.contactId);
   const [chosenDialNumber, setChosenDialNumber] = useState(null);
 
@@ -34,8 +36,19 @@ export default function GreetingComposer({
     phoneNumbers.find(({ dialNumber }) => dialNumber === chosenDialNumber) ??
     findPreferredNumber(phoneNumbers);
 
+  const buttons = (
+    <GreetButtons
+      celebrant={celebrant}
+      greeting={greeting}
+      dialNumber={selectedNumber?.dialNumber}
+      onDone={onDone}
+    />
+  );
+
+  // With large text the sheet scrolls, so the buttons come first to stay in sight.
   return (
     <>
+      {isLargeText && <View className="pb-3">{buttons}</View>}
       <Card aria-live="polite" tone={getCelebrantTone(celebrant)}>
         <Typography selectable weight="medium">
           {greeting}
@@ -61,12 +74,7 @@ export default function GreetingComposer({
           />
         ))}
       </View>
-      <GreetButtons
-        celebrant={celebrant}
-        greeting={greeting}
-        dialNumber={selectedNumber?.dialNumber}
-        onDone={onDone}
-      />
+      {!isLargeText && buttons}
     </>
   );
 }

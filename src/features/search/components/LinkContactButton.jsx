@@ -3,28 +3,30 @@ import { View } from "react-native";
 
 import Button from "../../../shared/components/Button";
 import { useI18n } from "../../../shared/providers/I18nProvider";
-import { useServices } from "../../../shared/providers/ServicesProvider";
-import { showToast } from "../../../shared/stores/toastStore";
 import ContactPicker from "../../contacts/components/ContactPicker";
-import { useUpdateContactLinksMutation } from "../../contacts/queries/linkQueries";
+import { useAllContactLinks } from "../../contacts/hooks/useAllContactLinks";
+import { useUndoableLinkChanges } from "../../contacts/hooks/useUndoableLinkChanges";
+import { listNameDayIds } from "../../contacts/lib/contactLinks";
 
-/** @prop {object[]} existingLinks The links that already have `nameDayId`. */
-export default function LinkContactButton({ nameDayId, existingLinks }) {
+export default function LinkContactButton({ nameDayId }) {
   const { nameDetail } = useI18n().strings.search;
-  const { haptics } = useServices();
-  const { mutate: updateLinks } = useUpdateContactLinksMutation();
+  const { links } = useAllContactLinks();
+  const { saveWithUndo } = useUndoableLinkChanges();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function confirmLink(contact) {
-    haptics.playConfirmation();
-    showToast(nameDetail.contactLinked(contact.displayName));
-  }
-
   function linkContact(contact) {
+    const link = links.find(({ contactId }) => contactId === contact.id);
     // A contact who has this feast as an extra one must not lose the main one.
-    const existingLink = existingLinks.find(({ contactId }) => contactId === contact.id);
-    const changes = { nameDayId: existingLink?.nameDayId ?? nameDayId, ignored: false };
-    updateLinks({ contacts: [contact], changes }, { onSuccess: () => confirmLink(contact) });
+    const hasFeast = listNameDayIds(link).includes(nameDayId);
+    saveWithUndo({
+      contacts: [contact],
+      changes: { nameDayId: hasFeast ? link.nameDayId : nameDayId, ignored: false },
+      undoChanges: {
+        nameDayId: link.source === "manual" ? link.nameDayId : null,
+        ignored: link.ignored,
+      },
+      message: nameDetail.contactLinked(contact.displayName),
+    });
   }
 
   return (

@@ -5,8 +5,8 @@ import { prepareCalendarSearch } from "../../calendar/lib/searchNameDays";
 import { listWorldDays } from "../../calendar/lib/worldDays";
 import { listNameDayIds } from "../../contacts/lib/contactLinks";
 
-function getBothTitles({ title, titleEn }) {
-  return `${title} ${titleEn}`;
+function getSearchText({ title, titleEn, aliases = [] }) {
+  return [title, titleEn, ...aliases].join(" ");
 }
 
 function listContactOccasions(contactLink) {
@@ -20,9 +20,12 @@ function listBirthdayOccasions(birthday) {
 
 /** Indexes the observances of `year` and the user's people. */
 export function createSearchIndex({ contactLinks, birthdays, year }) {
-  const holidayIndex = createTextIndex(listPublicHolidays(year), getBothTitles);
-  const worldDayIndex = createTextIndex(listWorldDays(year), getBothTitles);
-  const birthdayIndex = createTextIndex(birthdays, (birthday) => birthday.name);
+  const holidayIndex = createTextIndex(listPublicHolidays(year), getSearchText);
+  const worldDayIndex = createTextIndex(listWorldDays(year), getSearchText);
+  const birthdayIndex = createTextIndex(
+    birthdays.filter((birthday) => !birthday.ignored),
+    (birthday) => birthday.name,
+  );
   const linkIndex = createTextIndex(contactLinks, (link) => link.displayName);
   return {
     findHolidays: holidayIndex.findItems,

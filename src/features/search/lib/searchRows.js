@@ -1,5 +1,6 @@
+import { parseDateQuery } from "./parseDateQuery";
 import { createSearchResult } from "./searchResults";
-import { createPopularNamesSection, listSearchSections } from "./searchSections";
+import { createPopularNamesSection, listDateSections, listSearchSections } from "./searchSections";
 
 const COLLAPSED_RESULT_COUNT = 4;
 const PAGE_SIZE = 50;
@@ -7,6 +8,10 @@ const PAGE_SIZE = 50;
 function listSections({ query, searchIndex, pageCountByType, period }) {
   if (query === "") {
     return [createPopularNamesSection(period)];
+  }
+  const typedDate = parseDateQuery(query);
+  if (typedDate) {
+    return listDateSections(typedDate, period);
   }
   // One match beyond the visible ones tells that there is a further page.
   const minPeopleCount = (1 + (pageCountByType.people ?? 0)) * PAGE_SIZE + 1;

@@ -1,8 +1,9 @@
+import { getAnniversaryDate } from "../../../shared/lib/dates";
 import { listQueryWords } from "../../../shared/lib/text/textIndex";
 import { compareByDate } from "../../calendar/lib/compareByDate";
-import { listNameDays } from "../../calendar/lib/nameDays";
+import { listFeastsOnDate, listNameDays, listNameDaysOnDate } from "../../calendar/lib/nameDays";
 import { searchFeasts, searchNameDays } from "../../calendar/lib/searchNameDays";
-import { getFeastDate } from "./occurrenceDate";
+import { getFeastDate, getOccurrenceDate } from "./occurrenceDate";
 
 const MIN_POPULAR_NAME_POPULARITY = 85;
 
@@ -26,6 +27,22 @@ export function listSearchSections(query, searchIndex, minPeopleCount) {
   const sections =
     wordCount === 1 ? [nameSection, ...otherSections] : [...otherSections, nameSection];
   return sections.filter(({ matches }) => matches.length > 0);
+}
+
+/** The sections for a typed date: the names and feasts of that day in `period`. */
+export function listDateSections({ day, month }, period) {
+  const date = getOccurrenceDate((year) => getAnniversaryDate(year, month, day), period);
+  const nameDays = listNameDaysOnDate(date);
+  const names = nameDays
+    .filter((nameDay) => nameDay.names.length > 0)
+    .map((nameDay) => ({ nameDay, matchedName: nameDay.names[0] }));
+  const feasts = listFeastsOnDate(date).map(({ id }) =>
+    nameDays.find(({ feastId }) => feastId === id),
+  );
+  return [
+    { type: "names", matches: names },
+    { type: "feasts", matches: feasts },
+  ].filter(({ matches }) => matches.length > 0);
 }
 
 /** The section for an empty query: the most common names, by their date in `period`. */

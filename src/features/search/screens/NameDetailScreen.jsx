@@ -49,7 +49,7 @@ export default function NameDetailScreen({ route }) {
         windowSize={5}
         contentContainerClassName="px-margin pb-2"
       />
-      <LinkContactButton nameDayId={nameDayId} existingLinks={feastLinks} />
+      <LinkContactButton nameDayId={nameDayId} />
       {editedContactId !== null && (
         <ContactLinkSheet contactId={editedContactId} onClose={() => setEditedContactId(null)} />
       )}

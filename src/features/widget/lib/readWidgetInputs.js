@@ -4,6 +4,7 @@ import { hasAccess } from "../../../shared/lib/permissions";
 import { DEFAULT_SETTINGS } from "../../../shared/settings/defaultSettings";
 import { readSettings } from "../../../shared/settings/settingsStorage";
 import { buildAgenda } from "../../agenda/lib/buildAgenda";
+import { applyContactChoices } from "../../birthdays/lib/applyContactChoices";
 import { readBirthdays } from "../../birthdays/lib/birthdayStorage";
 import { readContactLinks } from "../../contacts/lib/readContactLinks";
 
@@ -26,7 +27,12 @@ export async function readWidgetInputs(services) {
   ]);
 
   const startDate = readLocalDay(clock).currentDate;
-  const [day] = buildAgenda({ startDate, dayCount: 1, contactLinks, birthdays });
+  const [day] = buildAgenda({
+    startDate,
+    dayCount: 1,
+    contactLinks,
+    birthdays: applyContactChoices(birthdays, contactLinks),
+  });
   const inputs = {
     day,
     style: settings.widgetStyle,

@@ -14,6 +14,6 @@ export default {
   previousDecade: "Δέκα χρόνια πίσω",
   nextDecade: "Δέκα χρόνια μπροστά",
   chooseMonth: "Διάλεξε μήνα",
-  backToToday: "Πίσω στο σήμερα",
+  backToToday: "Επιστροφή στο σήμερα",
   markers: { nameDay: "Γιορτή δικού σου", birthday: "Γενέθλια", holiday: "Αργία" },
 };

@@ -90,7 +90,7 @@ export default {
     }),
     tooManyBirthdays: ({ maxBirthdayCount }) => ({
       title: "Πάρα πολλά γενέθλια",
-      message: `Δεν προστέθηκε τίποτα: το Ρόδι χωρά έως ${maxBirthdayCount}. Αφαίρεσε κάποια από το αρχείο ή από τη λίστα σου.`,
+      message: `Δεν προστέθηκε τίποτα: το Ρόδι χωρά έως ${maxBirthdayCount} γενέθλια. Αφαίρεσε κάποια από το αρχείο ή από τη λίστα σου.`,
     }),
     tooManyLinks: ({ maxLinkCount }) => ({
       title: "Πάρα πολλές επιλογές επαφών",
@@ -159,7 +159,8 @@ export default {
     },
     duplicates: {
       label: "Διπλές εγγραφές",
-      description: "Γραμμή με όνομα, ημέρα και μήνα που έχεις ήδη παραλείπεται.",
+      description:
+        "Αν έχεις ήδη το ίδιο όνομα με την ίδια ημέρα και τον ίδιο μήνα, η γραμμή παραλείπεται.",
     },
     limits: (maxMegabytes, maxBirthdayCount) => ({
       label: "Όρια",

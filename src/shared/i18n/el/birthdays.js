@@ -12,7 +12,7 @@ export default {
   search: "Αναζήτηση στα γενέθλια",
   closeSearch: "Κλείσιμο αναζήτησης",
   noResultsTitle: "Κανείς με αυτό το όνομα",
-  noResultsMessage: "Δοκίμασε λιγότερα γράμματα, σε ελληνικά ή greeklish.",
+  noResultsMessage: "Δοκίμασε με λιγότερα γράμματα, ελληνικά ή λατινικά.",
   readFailedTitle: "Τα γενέθλια δεν διαβάστηκαν",
   readFailedMessage: "Δεν διαγράφηκε τίποτα. Δοκίμασε ξανά ή ανάκτησε τα δεδομένα σου.",
   limitReached: (maxCount) =>

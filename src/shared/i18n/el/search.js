@@ -2,7 +2,7 @@ export default {
   title: "Αναζήτηση",
   fieldLabel: "Όνομα, άγιος ή αργία",
   byDate: "Ημέρα",
-  byDateTitle: "Αναζήτηση ημέρας",
+  byDateTitle: "Αναζήτηση με ημερομηνία",
   sections: {
     popularNames: "Συχνά ονόματα",
     names: "Ονόματα",

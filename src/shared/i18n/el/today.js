@@ -11,7 +11,7 @@ export default {
   nextCelebrationMessage: (relativeDate) =>
     `Ήσυχη μέρα. Επόμενη γιορτή δικού σου: *${relativeDate}*.`,
   namesMessage: (names) => `Ξέρεις κάποιον με το όνομα *${names.join("* ή *")}*;`,
-  noNamesMessage: "Σήμερα δεν γιορτάζει κάποιο γνωστό όνομα.",
+  noNamesMessage: "Σήμερα δεν γιορτάζει κανένα γνωστό όνομα.",
   moreNames: (count) => pluralize(count, "ακόμη όνομα", "ακόμη ονόματα"),
   fewerNames: "Λιγότερα ονόματα",
   nextDays: "Επόμενες 7 ημέρες",

@@ -12,7 +12,7 @@ export default {
   search: "Search birthdays",
   closeSearch: "Close search",
   noResultsTitle: "Nobody by that name",
-  noResultsMessage: "Try fewer letters, in Greek or Latin.",
+  noResultsMessage: "Try fewer letters, Greek or Latin.",
   readFailedTitle: "Your birthdays couldn’t be read",
   readFailedMessage: "Nothing was deleted. Try again, or recover your data.",
   limitReached: (maxCount) =>

@@ -73,8 +73,8 @@ export default {
   tooManyChoices: (maxCount) => `Rodi keeps choices for up to ${maxCount} contacts. Select fewer.`,
 
   feastCaptions: {
-    auto: "Celebrates on · automatic match",
-    manual: "Celebrates on · your choice",
+    auto: "Name day · automatic match",
+    manual: "Name day · your choice",
     none: "No name day yet",
   },
   chooseFeast: "Choose a name day",

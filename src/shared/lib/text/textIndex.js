@@ -8,9 +8,11 @@ import { transliterateToLatin } from "./transliterate";
 const MAX_QUERY_LENGTH = 100;
 // Digits and the letters of every alphabet. The gaps are punctuation, symbols and emoji.
 const WORD_PATTERN = /[0-9a-zß-\u0373\u0388-\u1ffc\u3040-\ud7ff]+/g;
+const NUMBER_PATTERN = /^\d+$/;
+const POSSESSIVE_PATTERN = /['’]s\b/g;
 
 function splitIntoNormalizedWords(text) {
-  return normalizeText(text).match(WORD_PATTERN) ?? [];
+  return normalizeText(text).replace(POSSESSIVE_PATTERN, "s").match(WORD_PATTERN) ?? [];
 }
 
 /** Returns the distinct, normalised words at the start of `query`. */
@@ -18,8 +20,9 @@ export function listQueryWords(query) {
   return [...new Set(splitIntoNormalizedWords(query.trim().slice(0, MAX_QUERY_LENGTH)))];
 }
 
+/** A digit stands for a letter only inside a word, as in "8anasis". */
 function listQueryTerms(word) {
-  return listPhoneticKeys(word).concat(word);
+  return NUMBER_PATTERN.test(word) ? [word] : listPhoneticKeys(word).concat(word);
 }
 
 /** The Latin spelling serves half-typed digraphs: "at" starts "athina", but AT is not in AQINA. */

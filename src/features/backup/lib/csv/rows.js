@@ -2,7 +2,7 @@ import { validateRow } from "../validateRow";
 import { parseCell } from "./cells";
 import { assertValidHeader, COLUMNS, findHeader, parseHeader } from "./header";
 import { hasContent } from "./lines";
-import { findMonthByName } from "./monthNames";
+import { findMonthByName } from "../../../../shared/i18n/monthNames";
 import { hasUnpairedQuote, parseRecord, readRecord } from "./records";
 
 const GROUPED_YEAR_PATTERN = /^([12])[., '’](\d{3})(?:[.,]0+)?$/;

@@ -1,7 +1,7 @@
-import greekDates from "../../../../shared/i18n/el/dates";
-import englishDates from "../../../../shared/i18n/en/dates";
-import { memoizeByWord } from "../../../../shared/lib/text/memoizeByWord";
-import { normalizeText } from "../../../../shared/lib/text/normalizeText";
+import greekDates from "./el/dates";
+import englishDates from "./en/dates";
+import { memoizeByWord } from "../lib/text/memoizeByWord";
+import { normalizeText } from "../lib/text/normalizeText";
 
 const MIN_ABBREVIATION_LENGTH = 3;
 const COLLOQUIAL_MONTHS = [
