@@ -22,6 +22,10 @@
 .preview-phone textarea {
   outline: none;
 }
+/* A phone's multiline field grows with its text. */
+.preview-phone textarea {
+  field-sizing: content;
+}
 .preview-panel {
   display: none;
 }
