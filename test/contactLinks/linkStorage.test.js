@@ -1,9 +1,9 @@
-import { isActiveLink } from "../../src/features/contacts/lib/contactLinks";
-import { listNameDays } from "../../src/features/calendar/lib/nameDays";
 import {
+  isActiveLink,
   createAutomaticLink,
   mergeContactLinks,
 } from "../../src/features/contacts/lib/contactLinks";
+import { listNameDays } from "../../src/features/calendar/lib/nameDays";
 import { bindRecords } from "../../src/features/contacts/lib/linkRecords";
 import {
   isValidContactLink,

@@ -2,11 +2,8 @@ import { listAllNames, listEverydayNames } from "../../agenda/lib/dayNames";
 
 const HEADLINE_NAME_COUNT = 2;
 
-/** Returns the leading names of `day`. Secondary feasts lead only on a day with no primary one. */
 export function listHeadlineNames(day, language) {
-  const primaryNameDays = day.nameDays.filter(({ isPrimary }) => isPrimary);
-  const nameDays = primaryNameDays.length > 0 ? primaryNameDays : day.nameDays;
-  return listEverydayNames(nameDays, language).slice(0, HEADLINE_NAME_COUNT);
+  return listEverydayNames(day.nameDays, language).slice(0, HEADLINE_NAME_COUNT);
 }
 
 /** Returns the headline `names`, the `otherNames`, and the `feasts` to show before expanding. */
