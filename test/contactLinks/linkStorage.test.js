@@ -49,6 +49,11 @@ function createLargeContacts(count) {
 }
 
 describe("format version 1", () => {
+  test("lists the ignored contact, whose birthday the widget must leave out", async () => {
+    const links = await readContactLinks(createServices());
+    expect(links.filter((link) => link.ignored)).toHaveLength(1);
+  });
+
   test("gives the chosen feasts, without the ignored contact", async () => {
     expect((await readContactLinks(createServices())).filter(isActiveLink)).toEqual([
       {

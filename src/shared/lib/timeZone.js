@@ -2,8 +2,7 @@
  * Conversion between instants and local time in a named IANA time zone. On Hermes, `Date` keeps
  * the previous zone until the app restarts, so no other module reads the local fields of a `Date`.
  */
-
-const MILLISECONDS_PER_DAY = 86_400_000;
+import { MILLISECONDS_PER_DAY } from "./durations";
 
 // Constructing an Intl object crosses into Java on Android, so each zone's formatter is reused.
 const formattersByTimeZone = new Map();

@@ -1,10 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
 import { createContext, useContext } from "react";
 
+import { MILLISECONDS_PER_MINUTE } from "../lib/durations";
 import { readLocalDay } from "../lib/localDay";
 import { useServices } from "./ServicesProvider";
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 const LocalDayContext = createContext(null);
 

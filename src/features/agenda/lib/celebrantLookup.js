@@ -1,9 +1,10 @@
-import { getAnniversaryDate, getYear } from "../../../shared/lib/dates";
+import { getAnniversaryDate } from "../../../shared/lib/dates";
 import { groupBy } from "../../../shared/lib/groupBy";
 import {
   createBirthdayCelebrant,
   createNameDayCelebrant,
 } from "../../birthdays/lib/birthdayCelebrant";
+import { createDateLookup } from "../../calendar/lib/dateLookup";
 import { createContactCelebrant } from "../../greetings/lib/celebrant";
 
 /** Maps each NameDay id to the links that celebrate it, as their main or an extra feast. */
@@ -16,18 +17,14 @@ function groupLinksByNameDayId(contactLinks) {
 }
 
 function createBirthdayLookup(birthdays) {
-  const birthdaysByDateByYear = new Map();
-  return (date) => {
-    const year = getYear(date);
-    if (!birthdaysByDateByYear.has(year)) {
-      const bornBirthdays = birthdays.filter((birthday) => (birthday.year ?? year) <= year);
-      birthdaysByDateByYear.set(
-        year,
-        groupBy(bornBirthdays, ({ month, day }) => getAnniversaryDate(year, month, day)),
-      );
-    }
-    return birthdaysByDateByYear.get(year).get(date) ?? [];
-  };
+  return createDateLookup((year) =>
+    birthdays
+      .filter((birthday) => (birthday.year ?? year) <= year)
+      .map((birthday) => ({
+        birthday,
+        date: getAnniversaryDate(year, birthday.month, birthday.day),
+      })),
+  );
 }
 
 function getIdentity({ contactId, personId }) {
@@ -57,7 +54,7 @@ export function createCelebrantLookup(contactLinks, allBirthdays) {
 
   return function listCelebrants(date, nameDays) {
     const celebrants = mergeOccasions(
-      listBirthdaysOnDate(date).map((birthday) => createBirthdayCelebrant(birthday, date)),
+      listBirthdaysOnDate(date).map(({ birthday }) => createBirthdayCelebrant(birthday, date)),
       nameDays.flatMap((nameDay) => [
         ...(birthdaysByNameDayId.get(nameDay.id) ?? []).map((birthday) =>
           createNameDayCelebrant(birthday, nameDay, date),

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { MILLISECONDS_PER_MINUTE } from "../../../shared/lib/durations";
 import { useServices } from "../../../shared/providers/ServicesProvider";
-import { MILLISECONDS_PER_MINUTE } from "../lib/durations";
 import { astronomyKeys } from "../queries/astronomyKeys";
 
 /** Returns the current instant, and renders again each minute. */

@@ -1,3 +1,4 @@
+import { sortByKey } from "../../../shared/lib/sorting";
 import { normalizeText } from "../../../shared/lib/text/normalizeText";
 import { createTextIndex } from "../../../shared/lib/text/textIndex";
 import citiesAbroad from "../data/citiesAbroad.json";
@@ -26,10 +27,7 @@ const GREEK_CITIES = greekCities.map(createCity);
 const CITIES_ABROAD = citiesAbroad.map(createCity);
 
 function sortByName(cities, language) {
-  return cities
-    .map((city) => ({ city, sortKey: normalizeText(city.name[language]) }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .map(({ city }) => city);
+  return sortByKey(cities, (city) => normalizeText(city.name[language]));
 }
 
 /** Returns a function from a query in either language to the matching cities, Greece first. */

@@ -1,5 +1,5 @@
+import { MILLISECONDS_PER_MINUTE } from "../../../shared/lib/durations";
 import { getLocalDateTime } from "../../../shared/lib/timeZone";
-import { MILLISECONDS_PER_MINUTE } from "./durations";
 
 /** Returns `HH:mm` to the nearest minute, but never rounds into the next day; null for no event. */
 export function formatEventTime(instant, { dayEnd, timeZone }) {

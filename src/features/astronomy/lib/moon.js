@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_DAY } from "./durations";
+import { MILLISECONDS_PER_DAY } from "../../../shared/lib/durations";
 import { FULL_TURN } from "./ephemeris/angles";
 import { getHorizonEvents } from "./ephemeris/horizonEvents";
 import { getMoonPosition } from "./ephemeris/moonPosition";

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
+import { useStorageMutation } from "../../../shared/hooks/useStorageMutation";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useServices } from "../../../shared/providers/ServicesProvider";
 import { locateDevice } from "../lib/locateDevice";
@@ -25,11 +26,8 @@ export function useStoredPositionQuery() {
 
 /** The user did not ask for this write, so its failure shows no toast. */
 export function useStorePositionMutation() {
-  const { storage } = useServices();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (position) => storedPosition.overwrite(storage, position),
-    onSuccess: (position) => queryClient.setQueryData(astronomyKeys.storedPosition, position),
+  return useStorageMutation(astronomyKeys.storedPosition, storedPosition.overwrite, {
+    errorMessage: null,
   });
 }
 

@@ -1,5 +1,6 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 
+import { useStorageMutation } from "../../../shared/hooks/useStorageMutation";
 import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useLocalDay } from "../../../shared/providers/LocalDayProvider";
 import { useServices } from "../../../shared/providers/ServicesProvider";
@@ -10,13 +11,9 @@ import { createBirthdayFile } from "../lib/outputFiles";
 
 /** A mutation of its own, so that its failure does not report a saved file as lost. */
 function useRecordExportMutation() {
-  const { storage } = useServices();
   const { strings } = useI18n();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (changes) => updateSettings(storage, changes),
-    onSuccess: (settings) => queryClient.setQueryData(SETTINGS_QUERY_KEY, settings),
-    meta: { errorMessage: strings.backup.export.dateNotRecorded },
+  return useStorageMutation(SETTINGS_QUERY_KEY, updateSettings, {
+    errorMessage: strings.backup.export.dateNotRecorded,
   });
 }
 

@@ -10,7 +10,7 @@ import { useSettings } from "../../../shared/settings/settingsQueries";
 import NameDayPicker from "../../calendar/components/NameDayPicker";
 import { getNameLabel } from "../../calendar/lib/labels";
 import { findNameDay, getNameDayDate } from "../../calendar/lib/nameDays";
-import { suggestNameDays } from "../lib/suggestNameDays";
+import { listNameDayCandidates } from "../lib/listNameDayCandidates";
 import OptionalChoiceRow from "./OptionalChoiceRow";
 
 /** Chooses the person's name day, with suggestions from their `name`. */
@@ -23,7 +23,7 @@ export default function NameDayField({ name, nameDayId, onChange }) {
   const deferredName = useDeferredValue(name);
   const selectedNameDay = findNameDay(nameDayId);
   const suggestions =
-    deferredName === "" ? [] : suggestNameDays(deferredName, { englishNamesEnabled });
+    deferredName === "" ? [] : listNameDayCandidates(deferredName, { englishNamesEnabled });
   const likelyNameDay = selectedNameDay ?? suggestions[0];
 
   function describeNameDay(nameDay) {

@@ -1,16 +1,14 @@
 import { countDaysBetween } from "../../../shared/lib/dates";
 import { groupBy } from "../../../shared/lib/groupBy";
+import { sortByKey } from "../../../shared/lib/sorting";
 import { normalizeText } from "../../../shared/lib/text/normalizeText";
 import { getNextBirthdayDate } from "./nextBirthday";
 
 function sortByFavoriteAndName(birthdays) {
-  return birthdays
-    .map((birthday) => ({
-      birthday,
-      sortKey: `${birthday.isFavorite ? 0 : 1}${normalizeText(birthday.name)}`,
-    }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .map(({ birthday }) => birthday);
+  return sortByKey(
+    birthdays,
+    ({ isFavorite, name }) => `${isFavorite ? 0 : 1}${normalizeText(name)}`,
+  );
 }
 
 /** Returns `{ birthday, date, daysLeft }` for each of `birthdays`, soonest first. */

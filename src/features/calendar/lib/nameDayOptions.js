@@ -1,13 +1,11 @@
 import { groupBy } from "../../../shared/lib/groupBy";
-import { listNameDays, listNameDaysOfGroup } from "./nameDays";
+import { listPrimaryNameDays, listNameDaysOfGroup } from "./nameDays";
 import { searchNameDays, suggestNameDays } from "./searchNameDays";
 
 const COMMON_NAME_COUNT = 30;
 
 function listCommonNames() {
-  return listNameDays()
-    .filter((nameDay) => nameDay.isPrimary)
-    .sort((first, second) => second.popularity - first.popularity)
+  return listPrimaryNameDays()
     .slice(0, COMMON_NAME_COUNT)
     .map((nameDay) => ({ nameDay, matchedName: nameDay.names[0] }));
 }

@@ -57,6 +57,13 @@ export function listNameDays() {
   return FEASTS.flatMap(listNameDaysOfFeast);
 }
 
+/** Returns the primary NameDay of each name group, most popular first. */
+export function listPrimaryNameDays() {
+  return listNameDays()
+    .filter((nameDay) => nameDay.isPrimary)
+    .sort((first, second) => second.popularity - first.popularity);
+}
+
 /** Returns undefined when no NameDay has this `id`. */
 export function findNameDay(id) {
   const feast = feastById.get(id?.split(".").pop());

@@ -7,7 +7,7 @@ import { groupBy } from "../../../shared/lib/groupBy";
 import { normalizeText } from "../../../shared/lib/text/normalizeText";
 import { getPhoneticKey } from "../../../shared/lib/text/phoneticKeys";
 import englishNames from "../data/englishNames.json";
-import { listNameDays } from "./nameDays";
+import { listPrimaryNameDays } from "./nameDays";
 
 const MIN_COMMON_POPULARITY = 20;
 // The everyday form, the formal form and the usual short form.
@@ -58,10 +58,7 @@ function indexLatinNames(entries) {
 }
 
 function buildNameIndex() {
-  const entries = listNameDays()
-    .filter((nameDay) => nameDay.isPrimary)
-    .sort((first, second) => second.popularity - first.popularity)
-    .flatMap(createNameEntries);
+  const entries = listPrimaryNameDays().flatMap(createNameEntries);
   const entriesBySpelling = groupBy(entries, (entry) => entry.spelling);
   return {
     entries,

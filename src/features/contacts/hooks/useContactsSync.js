@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { useStorageMutation } from "../../../shared/hooks/useStorageMutation";
 import { hasAccess } from "../../../shared/lib/permissions";
 import { useServices } from "../../../shared/providers/ServicesProvider";
 import { useSettings } from "../../../shared/settings/settingsQueries";
@@ -67,14 +68,13 @@ function useMatchCacheSync(addressBook) {
 
 /** Stores each new id, name or number, so that a link also survives the next change. */
 function useRecordBindingSync(addressBook) {
-  const { storage } = useServices();
-  const queryClient = useQueryClient();
   const { data: records } = useLinkRecordsQuery();
-  const { mutate: storeBindings } = useMutation({
-    mutationFn: (contacts) =>
+  const { mutate: storeBindings } = useStorageMutation(
+    contactKeys.linkRecords,
+    (storage, contacts) =>
       storedContactLinks.update(storage, (storedRecords) => bindRecords(storedRecords, contacts)),
-    onSuccess: (boundRecords) => queryClient.setQueryData(contactKeys.linkRecords, boundRecords),
-  });
+    { errorMessage: null },
+  );
 
   useEffect(() => {
     if (addressBook && records && bindRecords(records, addressBook.contacts) !== records) {

@@ -1,4 +1,5 @@
 /** Names are ordered by their Latin spelling, which puts «Γιώργος» beside "Giorgos". */
+import { compareText } from "../../../shared/lib/sorting";
 import { memoizeByWord } from "../../../shared/lib/text/memoizeByWord";
 import { normalizeText } from "../../../shared/lib/text/normalizeText";
 import { transliterateToLatin } from "../../../shared/lib/text/transliterate";
@@ -16,14 +17,12 @@ function getSortKey({ displayName }) {
   return `${getWordKey(firstWord)} ${normalizeText(displayName)}`;
 }
 
-function compareSortKeys(first, second) {
-  return first.sortKey < second.sortKey ? -1 : Number(first.sortKey > second.sortKey);
-}
-
 /** Resolves to `items` in the order of their `displayName`. */
 export async function sortByName(items) {
   const rows = await mapInChunks(items, (item) => ({ item, sortKey: getSortKey(item) }));
-  return rows.sort(compareSortKeys).map(({ item }) => item);
+  return rows
+    .sort((first, second) => compareText(first.sortKey, second.sortKey))
+    .map(({ item }) => item);
 }
 
 /** Adds `item` to `sortedItems` in place. A binary search computes only a few sort keys. */

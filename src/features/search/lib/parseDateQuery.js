@@ -1,8 +1,7 @@
 import { findMonthByName } from "../../../shared/i18n/monthNames";
-import { getDaysInMonth } from "../../../shared/lib/dates";
+import { isValidDayOfMonth } from "../../birthdays/lib/validateBirthday";
 
 const DAY_MONTH_PATTERN = /^(\d{1,2})[ ./-]+(\S{1,12})$/;
-const LEAP_YEAR = 2000;
 
 /** Returns `{ day, month }` for a query such as "15/8" or «7 Ιανουαρίου», otherwise null. */
 export function parseDateQuery(query) {
@@ -12,5 +11,5 @@ export function parseDateQuery(query) {
   }
   const day = Number(dayText);
   const month = findMonthByName(monthText) ?? Number(monthText);
-  return day >= 1 && day <= getDaysInMonth(LEAP_YEAR, month) ? { day, month } : null;
+  return isValidDayOfMonth(day, month) ? { day, month } : null;
 }

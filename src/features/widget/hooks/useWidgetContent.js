@@ -3,8 +3,7 @@ import { useI18n } from "../../../shared/providers/I18nProvider";
 import { useLocalDay } from "../../../shared/providers/LocalDayProvider";
 import { useSettings } from "../../../shared/settings/settingsQueries";
 import { useAgenda } from "../../agenda/hooks/useAgenda";
-import { useStoredBirthdaysQuery } from "../../birthdays/queries/birthdayQueries";
-import { useContactLinks } from "../../contacts/hooks/useContactLinks";
+import { usePeople } from "../../agenda/hooks/usePeople";
 import { useContactsPermissionQuery } from "../../contacts/queries/permissionQueries";
 import { createWidgetContent } from "../lib/widgetContent";
 
@@ -14,8 +13,7 @@ export function useWidgetContent() {
   const { widgetStyle } = useSettings();
   const { days, isLoading } = useAgenda(useLocalDay().currentDate, 1);
   const { data: permissionStatus } = useContactsPermissionQuery();
-  const { isError: isContactsError } = useContactLinks();
-  const { isError: isBirthdaysError } = useStoredBirthdaysQuery();
+  const { isError } = usePeople();
   if (isLoading) {
     return null;
   }
@@ -24,6 +22,6 @@ export function useWidgetContent() {
     style: widgetStyle,
     language,
     isContactsAccessMissing: !hasAccess(permissionStatus),
-    isReadError: isContactsError || isBirthdaysError,
+    isReadError: isError,
   });
 }

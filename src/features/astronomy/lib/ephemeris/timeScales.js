@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_DAY } from "../durations";
+import { MILLISECONDS_PER_DAY } from "../../../../shared/lib/durations";
 import { DEGREE } from "./angles";
 import { evaluatePolynomial } from "./numerics";
 
